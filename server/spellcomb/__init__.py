@@ -1,0 +1,1 @@
+"""Spellcomb's HTTP API: studio voice and definition suggestions."""
