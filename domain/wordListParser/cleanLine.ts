@@ -1,0 +1,27 @@
+import { normalizeText } from '../spelling';
+
+const LINE_BREAK = /[\n\r\v\f\u0085\u2028\u2029]/;
+/** PDF ligatures, full-width forms and typographic spaces, which NFKC maps to ASCII. */
+const COMPATIBILITY_CHARACTERS = /[\ufb00-\ufb06\uff01-\uff5e\u00a0\u2000-\u200a\u202f\u3000]/g;
+const HTML_BLOCK_TAG = /<\/?(?:br|li|ul|ol|p|div|table|tr|td|th)\b[^<>]*>/gi;
+const HTML_INLINE_TAG = /<\/?(?:a|b|i|u|em|strong|span)\b[^<>]*>/gi;
+const MARKDOWN_LINK = /\[([^[\]]*)\]\([^()]*\)/g;
+const MARKDOWN_BOLD = /\*\*/g;
+const MARKDOWN_UNDERSCORES = /\b_{1,2}([^_\s][^_]*)_{1,2}\b/g;
+const ANSWER_BLANK = /_{2,}|\.{4,}|…{2,}/g;
+
+export function splitLines(text: string): string[] {
+  return text.split(LINE_BREAK).filter((line) => normalizeText(line).trim() !== '');
+}
+
+/** Normalizes the characters of `line` and removes markup. Answer blanks become column gaps. */
+export function cleanLine(line: string): string {
+  return normalizeText(line)
+    .replace(COMPATIBILITY_CHARACTERS, (character) => character.normalize('NFKC'))
+    .replace(HTML_BLOCK_TAG, '  ')
+    .replace(HTML_INLINE_TAG, '')
+    .replace(MARKDOWN_LINK, '$1')
+    .replace(MARKDOWN_BOLD, '')
+    .replace(MARKDOWN_UNDERSCORES, '$1')
+    .replace(ANSWER_BLANK, '  ');
+}

@@ -1,0 +1,82 @@
+import {
+  BRACKETED_TEXT,
+  extractTerms,
+  hasLetter,
+  isValidWord,
+  removeBracketedText,
+  removeDecoration,
+} from './tokens';
+import type { Segment } from './types';
+import { PARTS_OF_SPEECH, SUFFIXES } from './vocabulary';
+
+const VARIANT_SPELLINGS = /^(\S+) or (\S+)$/i;
+const WORD_WITH_BRACKETS = /^([^\s()]+)( ?)\(([^()]+)\)$/;
+const BRACKETS_INSIDE_WORD = /^[^\s)]*\)\p{L}+$/u;
+/** Matches the phonics notations `-tion`, `un-`, `/sh/` and `a_e`. */
+const PHONICS_NOTATION = /^(?:[-–][a-z]{1,5}|[a-z]{1,5}-|\/[^/]{1,6}\/|[aeiou][_-]e)$/i;
+const WEB_ADDRESS = /:\/\/|^www\.|\w@\w+\.|\.(?:com|org|net|edu|uk|pdf)\b/i;
+
+/** Reads one list item with its annotations. Returns `undefined` if `item` is several words. */
+export function parseItem(item: string): Segment[] | undefined {
+  const text = removeDecoration(item);
+  if (BRACKETS_INSIDE_WORD.test(text)) return [{ type: 'word', text }];
+  const suffixSegments = parseBracketedSuffix(text);
+  if (suffixSegments) return suffixSegments;
+
+  const word = removeDecoration(removeBracketedText(text));
+  if (!hasLetter(word)) return [{ type: 'label', text: item }];
+  const segments = parseVariantSpellings(word) ?? parseSlashedWords(word) ?? parseToken(word);
+  return segments && [...segments, ...extractHints(text)];
+}
+
+/** `hope(ing)` gives `hope` and a row to complete, because joining may change the spelling. */
+function parseBracketedSuffix(text: string): Segment[] | undefined {
+  const [, stem = '', gap, suffixText = ''] = WORD_WITH_BRACKETS.exec(text) ?? [];
+  const terms = extractTerms(suffixText);
+  if (!isValidWord(stem) || isPartOfSpeech(suffixText) || terms.length === 0) return undefined;
+  const isSuffix =
+    suffixText.startsWith('-') ||
+    (gap === '' && terms.length === 1) ||
+    terms.every((term) => SUFFIXES.has(term));
+  if (!isSuffix) return undefined;
+  return [
+    { type: 'word', text: stem },
+    { type: 'word', text },
+  ];
+}
+
+function parseVariantSpellings(text: string): Segment[] | undefined {
+  const [, firstVariant, secondVariant] = VARIANT_SPELLINGS.exec(text) ?? [];
+  if (!firstVariant || !secondVariant) return undefined;
+  if (!isValidWord(removeDecoration(firstVariant))) return undefined;
+  return [
+    { type: 'word', text: removeDecoration(firstVariant) },
+    { type: 'label', text: secondVariant },
+  ];
+}
+
+function parseSlashedWords(text: string): Segment[] | undefined {
+  const words = text.split(/[/→]|->| & /).map(removeDecoration);
+  if (words.length < 2 || !words.every(isValidWord)) return undefined;
+  return words.map((word, index) => ({
+    type: 'word',
+    text: index > 0 && SUFFIXES.has(word) ? `${words[0]}(${word})` : word,
+  }));
+}
+
+function parseToken(text: string): Segment[] | undefined {
+  if (text.includes(' ')) return undefined;
+  const isLabel = PHONICS_NOTATION.test(text) || WEB_ADDRESS.test(text);
+  return [{ type: isLabel ? 'label' : 'word', text }];
+}
+
+function extractHints(text: string): Segment[] {
+  return (text.match(BRACKETED_TEXT) ?? [])
+    .filter((hint) => hasLetter(hint) && !isPartOfSpeech(hint))
+    .map((hint) => ({ type: 'label', text: hint }));
+}
+
+export function isPartOfSpeech(text: string): boolean {
+  const terms = extractTerms(text);
+  return terms.length > 0 && terms.every((term) => PARTS_OF_SPEECH.has(term));
+}

@@ -1,0 +1,57 @@
+import trim from 'lodash/trim';
+
+import { validateWord } from '../wordValidation';
+
+/** Double quotes, footnote marks and full stops around a word. */
+const DECORATION_CHARACTERS = ' "“”„«»*†‡^¹²³⁴⁵⁶⁷⁸⁹⁰.…';
+
+export function isValidWord(text: string): boolean {
+  return validateWord(text) === undefined;
+}
+
+export function hasLetter(text: string): boolean {
+  return /\p{L}/u.test(text);
+}
+
+export function isCapitalized(text: string): boolean {
+  const initial = text.charAt(0);
+  return initial !== initial.toLowerCase();
+}
+
+export function splitTokens(text: string): string[] {
+  return text.match(/\S+/g) ?? [];
+}
+
+/** Returns the words of `text` in lowercase without punctuation, for vocabulary look-ups. */
+export function extractTerms(text: string): string[] {
+  return text.toLowerCase().match(/\p{L}[\p{L}'-]*/gu) ?? [];
+}
+
+export function countTerms(text: string, vocabulary: ReadonlySet<string>): number {
+  return extractTerms(text).filter((term) => vocabulary.has(term)).length;
+}
+
+/** Removes quotes, footnote marks and a full stop. An unpaired apostrophe (`girls'`) is kept. */
+export function removeDecoration(text: string): string {
+  const word = trim(text, DECORATION_CHARACTERS);
+  const isSingleQuoted = word.length > 2 && word.startsWith("'") && word.endsWith("'");
+  return isSingleQuoted ? trim(word.slice(1, -1), DECORATION_CHARACTERS) : word;
+}
+
+export const BRACKETED_TEXT = /\([^()]*\)|\[[^[\]]*\]/g;
+
+export function removeBracketedText(text: string): string {
+  return splitTokens(text.replace(BRACKETED_TEXT, ' ')).join(' ');
+}
+
+/** Overwrites bracketed text with filler of equal length, so that a search skips it. */
+export function maskBracketedText(text: string): string {
+  return text.replace(BRACKETED_TEXT, (match) => '#'.repeat(match.length));
+}
+
+/** Splits `text` at the commas and semicolons that are outside brackets. */
+export function splitItems(text: string): string[] {
+  return Array.from(maskBracketedText(text).matchAll(/[^,;]+/g), (match) =>
+    text.slice(match.index, match.index + match[0].length).trim(),
+  ).filter((item) => item !== '');
+}
