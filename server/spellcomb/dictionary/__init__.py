@@ -1,0 +1,1 @@
+"""Builds, imports and queries the dictionary."""
