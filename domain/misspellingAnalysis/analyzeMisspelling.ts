@@ -1,17 +1,39 @@
-import { alignSpellings, type Edit } from './alignment';
-import { foldText, isTransposition } from './characters';
-import type { PatternId } from './patterns';
+import sumBy from 'lodash/sumBy';
+import uniq from 'lodash/uniq';
 
-type MisspellingAnalysis = { edits: Edit[]; patternIds: PatternId[]; tip?: string };
+import { alignSpellings, type Edit } from './alignment';
+import { findRuleMatches } from './findRuleMatches';
+import type { PatternId } from './patterns';
+import { listSpans } from './spans';
+
+type MisspellingAnalysis = {
+  edits: Edit[];
+  /** Best first; empty when no rule applies. */
+  patternIds: PatternId[];
+  /** Explains the first pattern to the child. */
+  tip?: string;
+};
+
+/** Below this share of kept letters the alignment is coincidence, and so is any rule match. */
+const MIN_KEPT_RATIO = 0.4;
 
 /** Aligns `answer` with `expected` and names the spelling patterns behind the differences. */
 export function analyzeMisspelling(answer: string, expected: string): MisspellingAnalysis {
   const edits = alignSpellings(answer, expected);
-  const swap = edits.find((edit) =>
-    isTransposition(foldText(edit.answerText), foldText(edit.expectedText)),
-  );
-  if (!swap) return { edits, patternIds: [] };
+  const matches = isCloseAttempt(edits) ? findRuleMatches(listSpans(edits)) : [];
+  const bestMatch = matches[0];
+  if (!bestMatch) return { edits, patternIds: [] };
 
-  const [first, second] = foldText(swap.expectedText);
-  return { edits, patternIds: ['swappedLetters'], tip: `The ${first} comes before the ${second}.` };
+  return {
+    edits,
+    patternIds: uniq(matches.map(({ rule }) => rule.patternId)),
+    tip: bestMatch.rule.formatTip(bestMatch.span),
+  };
+}
+
+function isCloseAttempt(edits: Edit[]): boolean {
+  const keptLength = sumBy(edits, (edit) => (edit.type === 'keep' ? edit.expectedText.length : 0));
+  const answerLength = sumBy(edits, (edit) => edit.answerText.length);
+  const expectedLength = sumBy(edits, (edit) => edit.expectedText.length);
+  return keptLength >= MIN_KEPT_RATIO * Math.max(answerLength, expectedLength);
 }
