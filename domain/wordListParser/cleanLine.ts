@@ -6,6 +6,8 @@ const COMPATIBILITY_CHARACTERS = /[\ufb00-\ufb06\uff01-\uff5e\u00a0\u2000-\u200a
 const HTML_BLOCK_TAG = /<\/?(?:br|li|ul|ol|p|div|table|tr|td|th)\b[^<>]*>/gi;
 const HTML_INLINE_TAG = /<\/?(?:a|b|i|u|em|strong|span)\b[^<>]*>/gi;
 const MARKDOWN_LINK = /\[([^[\]]*)\]\([^()]*\)/g;
+const QUOTATION_PREFIX = /^(?:> ?){1,5}/;
+const QUOTED_ARRAY = /^\[(["'].*)\]$/;
 const MARKDOWN_BOLD = /\*\*/g;
 const MARKDOWN_UNDERSCORES = /\b_{1,2}([^_\s][^_]*)_{1,2}\b/g;
 const ANSWER_BLANK = /_{2,}|\.{4,}|…{2,}/g;
@@ -21,6 +23,8 @@ export function cleanLine(line: string): string {
     .replace(HTML_BLOCK_TAG, '  ')
     .replace(HTML_INLINE_TAG, '')
     .replace(MARKDOWN_LINK, '$1')
+    .replace(QUOTATION_PREFIX, '')
+    .replace(QUOTED_ARRAY, '$1')
     .replace(MARKDOWN_BOLD, '')
     .replace(MARKDOWN_UNDERSCORES, '$1')
     .replace(ANSWER_BLANK, '  ');

@@ -2,12 +2,12 @@ import uniqBy from 'lodash/uniqBy';
 
 import { normalizeSpelling } from '../spelling';
 import { MAX_LIST_WORD_COUNT, MAX_NOTE_LENGTH, validateWord } from '../wordValidation';
-import { hasLetter } from './tokens';
+import { getWords } from './segments';
 import type { ParsedLine, ParsedRow, ParsedWordList, Segment } from './types';
 
 /** Removes duplicates, validates the remaining words and lists the text that gave no row. */
 export function collectRows(lines: ParsedLine[]): ParsedWordList {
-  const words = lines.flatMap(({ segments }) => segments.filter(({ type }) => type === 'word'));
+  const words = lines.flatMap(getWords);
   const uniqueWords = uniqBy(words, ({ text }) => normalizeSpelling(text));
   return {
     rows: flagRowsOverLimit(uniqueWords.map(createRow)),
@@ -32,5 +32,9 @@ function flagRowsOverLimit(rows: ParsedRow[]): ParsedRow[] {
 function getSkippedText({ source, segments }: ParsedLine): string[] {
   const skippedSegments = segments.filter(({ type }) => type !== 'word');
   if (skippedSegments.length === segments.length) return [source.trim()];
-  return skippedSegments.map(({ text }) => text).filter(hasLetter);
+  const skippedText = skippedSegments
+    .map(({ text }) => text)
+    .join(' ')
+    .trim();
+  return /[\p{L}\d]/u.test(skippedText) ? [skippedText] : [];
 }

@@ -1,12 +1,30 @@
 import { MAX_PASTE_LENGTH } from '../wordValidation';
+import {
+  attachColumnDefinitions,
+  attachInlineDefinitions,
+  attachNextLineDefinitions,
+} from './attachDefinitions';
 import { splitLines } from './cleanLine';
 import { collectRows } from './collectRows';
-import { parseLines } from './parseLines';
+import { parseLines, parseSharedList } from './parseLines';
+import { removeHeadings } from './removeHeadings';
 import { resolvePhrases } from './resolvePhrases';
+import { restoreGridRows } from './restoreGridRows';
 import type { ParsedWordList } from './types';
 
 export { splitIntoWords } from './splitIntoWords';
 export type { ParsedRow, ParsedWordList } from './types';
+
+/** Steps that revise lines by the format of the whole paste, in the order that they run. */
+const CONTEXT_STEPS = [
+  attachColumnDefinitions,
+  attachNextLineDefinitions,
+  attachInlineDefinitions,
+  restoreGridRows,
+  resolvePhrases,
+
+  removeHeadings,
+];
 
 /**
  * Extracts the words and definitions of a pasted list, in time linear in `text.length`.
@@ -19,6 +37,10 @@ export function parseWordList(text: string): ParsedWordList {
       `text.length is ${text.length}, which exceeds MAX_PASTE_LENGTH (${MAX_PASTE_LENGTH})`,
     );
   }
-  const lines = parseLines(splitLines(text));
-  return collectRows(resolvePhrases(lines));
+  const sources = splitLines(text);
+  const sharedLines = parseSharedList(sources);
+  if (sharedLines) return collectRows(sharedLines);
+
+  const lines = parseLines(sources);
+  return collectRows(CONTEXT_STEPS.reduce((result, applyStep) => applyStep(result), lines));
 }

@@ -1,42 +1,58 @@
-import { classifyText } from './classifyText';
-import { parseItem } from './parseItem';
+import { isPartOfSpeech } from './parseItem';
 import { parseItemList } from './parseItemList';
-import { splitPhrase } from './resolvePhrases';
-import {
-  countTerms,
-  isCapitalized,
-  maskBracketedText,
-  removeBracketedText,
-  splitItems,
-  splitTokens,
-} from './tokens';
+import { parseSeparatedText } from './parseSeparatedText';
+import { createDefinedWord } from './segments';
+import { extractTerms, isCapitalized } from './tokens';
 import type { Segment } from './types';
-import { LIST_LABEL_WORDS, METADATA_WORDS } from './vocabulary';
 
-const SEPARATOR = /:(?!\/\/)|[-–] | – ?|—|=/;
+const SENTENCE_BOUNDARY = /([a-z)][.!?]) (?=[A-Z])/g;
+/** Matches `words this week are: rain,` in a paragraph. */
+const LIST_INTRODUCTION =
+  /\b(?:words|spellings|list|bonus|challenge)\b[^.:]{0,40}(?::| are| include) [\w'-]+,/i;
+/** Matches a section title in the middle of a flattened list, unless a sentence continues it. */
+const INLINE_LABEL =
+  /(^|\b[a-z]{1,30}[.,]? )((?:Spelling|Basic|Review|Challenge|Bonus|Sight|Tricky|Vocabulary)(?: Words:?| words:|:)) (?!(?:for|with|are|will|to|in|of|from|this|and) )(?=[a-z])/g;
+/** These two match `cat - a pet; hen - a bird`, a glossary flattened to one line. */
+const GLOSSARY_START = /^[a-z]{1,30} [-–] /;
+const NEXT_GLOSSARY_ENTRY = /[,;.] (?=[a-z]{1,30} [-–] )/g;
+/** Matches `meadow (n.) a field` and `meadow n. a field`. */
+const DICTIONARY_ENTRY =
+  /^(\S+(?: [/[(][^ ]+[/\])])?) (\([^()]+\)|[a-z]+\.|noun|verb|adjective|adverb) (\w.*)$/;
+/** Matches `rain The rain fell.` and `rain. The rain fell.` */
+const DICTATION_ENTRY = /^([^\s:,;]+) (["“]?[A-Z].* .*)$/;
 
-/** Reads a cell as `label: words`, as `word - definition`, or as a list of items. */
+/** Reads one column of a line, which may hold several labeled lists within a paragraph. */
 export function parseCell(cell: string, hasMarker: boolean): Segment[] {
-  const match = SEPARATOR.exec(maskBracketedText(cell));
-  if (!match) return parseItemList(cell);
-  const head = cell.slice(0, match.index).trim();
-  const tail = cell.slice(match.index + match[0].length).trim();
-  const [headword, ...annotations] = parseItem(head) ?? [];
-  const tailSegments = parseItemList(tail);
-  const isColon = match[0] === ':';
-  const isTailList = splitItems(tail).length > 1 && splitItems(tail).every(parseItem);
-  const isListLabel = countTerms(head, LIST_LABEL_WORDS) > 0;
-  const isMetadataLabel = !isListLabel && countTerms(head, METADATA_WORDS) > 0;
-  const isKnownLabel = !hasMarker && isCapitalized(head) && (isListLabel || isMetadataLabel);
+  const entry = parseDictionaryEntry(cell) ?? parseDictationEntry(cell, hasMarker);
+  if (entry) return entry;
+  return splitSections(cell).flatMap(
+    (section) => parseSeparatedText(section, hasMarker) ?? parseItemList(section),
+  );
+}
 
-  if (headword?.type === 'word' && tail !== '' && !isKnownLabel && !(isColon && isTailList)) {
-    return [{ ...headword, definition: tail }, ...annotations];
-  }
-  const isShortPhrase =
-    splitTokens(removeBracketedText(head)).length === 2 && classifyText(head) === 'phrase';
-  if (isShortPhrase && tail !== '' && !isTailList && (hasMarker || !isCapitalized(head))) {
-    return [{ type: 'word', text: head, definition: tail }];
-  }
-  if (isMetadataLabel || (!isColon && !isTailList)) return [{ type: 'label', text: cell }];
-  return [{ type: 'label', text: head }, ...tailSegments.flatMap(splitPhrase)];
+function splitSections(cell: string): string[] {
+  const text = LIST_INTRODUCTION.test(cell) ? cell.replace(SENTENCE_BOUNDARY, '$1\n') : cell;
+  return text
+    .replace(
+      INLINE_LABEL,
+      (_, prefix: string, label: string) => `${prefix}\n${label.replace(':', '')}: `,
+    )
+    .replace(NEXT_GLOSSARY_ENTRY, (match) => (GLOSSARY_START.test(cell) ? '\n' : match))
+    .split('\n')
+    .map((section) => section.trim())
+    .filter((section) => section !== '');
+}
+
+function parseDictionaryEntry(cell: string): Segment[] | undefined {
+  const [, item = '', partOfSpeech = '', definition = ''] = DICTIONARY_ENTRY.exec(cell) ?? [];
+  return isPartOfSpeech(partOfSpeech)
+    ? createDefinedWord(item.replace(/[:,]$/, ''), definition)
+    : undefined;
+}
+
+function parseDictationEntry(cell: string, hasMarker: boolean): Segment[] | undefined {
+  const [, item = '', sentence = ''] = DICTATION_ENTRY.exec(cell) ?? [];
+  const [word = ''] = extractTerms(item);
+  const isEntry = (hasMarker || !isCapitalized(item)) && extractTerms(sentence).includes(word);
+  return isEntry && /[.!?]/.test(sentence) ? createDefinedWord(item, sentence) : undefined;
 }

@@ -12,19 +12,21 @@ import { PARTS_OF_SPEECH, SUFFIXES } from './vocabulary';
 const VARIANT_SPELLINGS = /^(\S+) or (\S+)$/i;
 const WORD_WITH_BRACKETS = /^([^\s()]+)( ?)\(([^()]+)\)$/;
 const BRACKETS_INSIDE_WORD = /^[^\s)]*\)\p{L}+$/u;
+const WORD_SUM = /^[a-z]+ \+ -?[a-z]+$/;
 /** Matches the phonics notations `-tion`, `un-`, `/sh/` and `a_e`. */
-const PHONICS_NOTATION = /^(?:[-–][a-z]{1,5}|[a-z]{1,5}-|\/[^/]{1,6}\/|[aeiou][_-]e)$/i;
+const PHONICS_NOTATION = /^(?:[-–][a-z]{1,5}|[a-z]{1,5}[-–]|\/[^/]+\/.*|[aeiou][_-]e)$/i;
+const NOT_APPLICABLE = /^n\/a$/i;
 const WEB_ADDRESS = /:\/\/|^www\.|\w@\w+\.|\.(?:com|org|net|edu|uk|pdf)\b/i;
 
 /** Reads one list item with its annotations. Returns `undefined` if `item` is several words. */
 export function parseItem(item: string): Segment[] | undefined {
   const text = removeDecoration(item);
-  if (BRACKETS_INSIDE_WORD.test(text)) return [{ type: 'word', text }];
+  if (BRACKETS_INSIDE_WORD.test(text) || WORD_SUM.test(text)) return [{ type: 'word', text }];
   const suffixSegments = parseBracketedSuffix(text);
   if (suffixSegments) return suffixSegments;
 
   const word = removeDecoration(removeBracketedText(text));
-  if (!hasLetter(word)) return [{ type: 'label', text: item }];
+  if (!hasLetter(word) || NOT_APPLICABLE.test(word)) return [{ type: 'label', text: item }];
   const segments = parseVariantSpellings(word) ?? parseSlashedWords(word) ?? parseToken(word);
   return segments && [...segments, ...extractHints(text)];
 }
@@ -49,14 +51,16 @@ function parseVariantSpellings(text: string): Segment[] | undefined {
   const [, firstVariant, secondVariant] = VARIANT_SPELLINGS.exec(text) ?? [];
   if (!firstVariant || !secondVariant) return undefined;
   if (!isValidWord(removeDecoration(firstVariant))) return undefined;
+  const isSameWord =
+    firstVariant[0] === secondVariant[0] || firstVariant.slice(-4) === secondVariant.slice(-4);
   return [
     { type: 'word', text: removeDecoration(firstVariant) },
-    { type: 'label', text: secondVariant },
+    { type: isSameWord ? 'label' : 'word', text: removeDecoration(secondVariant) },
   ];
 }
 
 function parseSlashedWords(text: string): Segment[] | undefined {
-  const words = text.split(/[/→]|->| & /).map(removeDecoration);
+  const words = text.split(/[/→]|-?>| & /).map(removeDecoration);
   if (words.length < 2 || !words.every(isValidWord)) return undefined;
   return words.map((word, index) => ({
     type: 'word',

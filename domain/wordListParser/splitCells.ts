@@ -1,38 +1,42 @@
-import { countTerms } from './tokens';
-import { HEADING_WORDS } from './vocabulary';
+import trim from 'lodash/trim';
+
+import { hasLetter, splitTokens } from './tokens';
 
 const COLUMN_GAP = /[\t|│]| {2,}/;
-/** Bullets, shapes, check boxes, emoji, and the private-use bullets of word processors. */
-const BULLET = /[•·‣⁃∙\u25a0-\u27bf\u2b00-\u2bff\ue000-\uf8ff\u{1f300}-\u{1faff}]/gu;
+/**
+ * Matches shapes, check boxes, emoji and the private-use bullets of word processors. A dot between
+ * letters divides syllables, so it is not a bullet.
+ */
+const BULLET = /\B[•·∙]|[•·∙]\B|[‣⁃\u25a0-\u27bf\u2b00-\u2bff\ue000-\uf8ff\u{1f300}-\u{1faff}]/gu;
 /** Matches `- `, `[x] `, `a) ` and `iv. ` at the start of a cell. */
-const LEADING_MARKER = /^(?:[-–—*+>] |\[[ x]?\] ?|\(?(?:[a-z]|[ivx]{2,5})[.)] ){1,3}/i;
+const LEADING_MARKER = /^(?:[-–—*+o]\s|\[[ xX]?\]\s?|\(?(?:[a-zA-Z]|[ivx]{2,5})[.)](?:\s|$)){1,3}/;
 /** Matches `1.`, `2)`, `(3)`, `#4`, `5 -` and `6 ` at the start of a cell. */
-const LEADING_NUMBER = /^[#([]?\d{1,4}(?:\.?[.):\]](?!\d)| ?[-–—] | |$)/;
-const INLINE_NUMBER = /(?:^|[ ,;])\(?\d{1,3}\.?[.)](?!\d)/g;
-const INLINE_BARE_NUMBER = / \d{1,3} /g;
+const LEADING_NUMBER = /^[#([]?\d{1,4}(?:\.?[.,):\]](?!\d)| ?[-–—](?! ?\d)| |$)/;
+const INLINE_NUMBER = /(?:^|[ ,;])(?:\/ )?\(?\d{1,3}\.?[.)](?=\D)/;
+const INLINE_BARE_NUMBER = /(?:^| )\d{1,3} /;
 
 export function hasListMarker(line: string): boolean {
-  const text = line.replace(/[\s|]+/g, ' ').trim();
+  const text = trim(line, ' \t|').replace(/\t/g, ' ');
   return LEADING_NUMBER.test(text) || LEADING_MARKER.test(text) || text.search(BULLET) === 0;
 }
 
 /** Splits `line` at column gaps, bullets and item numbers, and removes those markers. */
 export function splitCells(line: string): string[] {
+  const hasMarker = hasListMarker(line);
   return line
     .trim()
-    .replace(/^(\S{1,5})\t/, '$1 \t')
     .replace(LEADING_MARKER, '')
     .replace(BULLET, '\t')
     .split(COLUMN_GAP)
-    .flatMap((cell) => splitAtItemNumbers(cell.trim(), hasListMarker(line.slice(0, 80))))
+    .flatMap((cell) => splitAtItemNumbers(cell.trim(), hasMarker))
     .map((cell) => cell.trim().replace(LEADING_MARKER, '').replace(LEADING_NUMBER, '').trim())
-    .filter((cell) => cell !== '');
+    .filter(hasLetter);
 }
 
 /** A single number in an unnumbered line is content, as in `Turn to page 12. Read it.` */
 function splitAtItemNumbers(cell: string, hasMarker: boolean): string[] {
-  const parts = cell.split(INLINE_NUMBER);
-  if (parts.length > (hasMarker ? 1 : 2)) return parts;
-  const isNumberedRow = LEADING_NUMBER.test(cell) && countTerms(cell, HEADING_WORDS) < 2;
-  return isNumberedRow ? cell.split(INLINE_BARE_NUMBER) : [cell];
+  const items = cell.split(INLINE_NUMBER);
+  if (items.length > (hasMarker ? 1 : 2)) return items;
+  const bareItems = cell.split(INLINE_BARE_NUMBER);
+  return hasMarker && bareItems.every((item) => splitTokens(item).length <= 1) ? bareItems : [cell];
 }

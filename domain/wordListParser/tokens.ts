@@ -1,6 +1,7 @@
 import trim from 'lodash/trim';
 
 import { validateWord } from '../wordValidation';
+import { VOWEL_GRAPHEMES } from './vocabulary';
 
 /** Double quotes, footnote marks and full stops around a word. */
 const DECORATION_CHARACTERS = ' "“”„«»*†‡^¹²³⁴⁵⁶⁷⁸⁹⁰.…';
@@ -18,6 +19,11 @@ export function isCapitalized(text: string): boolean {
   return initial !== initial.toLowerCase();
 }
 
+/** Tests whether `text` is a spelling pattern, such as `sh` or `igh`, and not a word. */
+export function isGrapheme(text: string): boolean {
+  return VOWEL_GRAPHEMES.has(text) || /^[b-df-hj-np-tv-xz]{1,3}$/.test(text);
+}
+
 export function splitTokens(text: string): string[] {
   return text.match(/\S+/g) ?? [];
 }
@@ -29,6 +35,10 @@ export function extractTerms(text: string): string[] {
 
 export function countTerms(text: string, vocabulary: ReadonlySet<string>): number {
   return extractTerms(text).filter((term) => vocabulary.has(term)).length;
+}
+
+export function hasTerm(text: string, vocabulary: ReadonlySet<string>): boolean {
+  return countTerms(text, vocabulary) > 0;
 }
 
 /** Removes quotes, footnote marks and a full stop. An unpaired apostrophe (`girls'`) is kept. */
@@ -54,4 +64,10 @@ export function splitItems(text: string): string[] {
   return Array.from(maskBracketedText(text).matchAll(/[^,;]+/g), (match) =>
     text.slice(match.index, match.index + match[0].length).trim(),
   ).filter((item) => item !== '');
+}
+
+/** Removes CSV quoting from `field`. */
+export function unquoteField(field: string): string {
+  const text = field.trim();
+  return /^".*"$/.test(text) ? text.slice(1, -1).replace(/""/g, '"').trim() : text;
 }

@@ -21,7 +21,9 @@ export type Segment = { type: SegmentType; text: string; definition?: string };
 
 export type ParsedLine = {
   source: string;
+  /** The columns of the line, without markup or list markers. */
+  cells: string[];
   segments: Segment[];
-  /** Whether the line starts with an item number or a bullet. */
+  /** Whether an item number, a bullet or a table header marks the line as a list entry. */
   hasMarker: boolean;
 };

@@ -2,12 +2,18 @@ function createWordSet(words: string): ReadonlySet<string> {
   return new Set(words.trim().split(/\s+/));
 }
 
-/** Grammatical words, which indicate a sentence. */
-export const FUNCTION_WORDS = createWordSet(`
-  a an the and or but if of to in on at by for from with without into about as than that this these
-  those is are was were be been will should can may must has have do does not it its you your we our
-  they their them he she his her my each every all when which who how what very something someone
-`);
+/** Articles, conjunctions and prepositions that nearly every sentence contains. */
+export const CONNECTIVES = createWordSet('a an the and or of to in on at by for from with');
+
+/** Grammatical words, which indicate a sentence unless they are sight words in a list. */
+export const FUNCTION_WORDS: ReadonlySet<string> = new Set([
+  ...CONNECTIVES,
+  ...createWordSet(`
+    but if without into about as than that this these those is are was were be been will should can
+    may must has have do does not it its you your we our they their them he she his her my each
+    every all when which who how what very something someone
+  `),
+]);
 
 /** Words that start an instruction or a greeting. */
 export const INSTRUCTION_WORDS = createWordSet(`
@@ -28,21 +34,31 @@ export const METADATA_WORDS = createWordSet(`
   rule rules focus pattern patterns skill theme topic title test tests quiz due homework reminder
   reminders directions instructions tip hint objective definition meaning sentence example origin
   pronunciation synonym synonyms antonym antonyms source page email phone math maths reading
-  writing grammar science phonics story
+  writing grammar science phonics story phoneme phonemes grapheme graphemes author category
 `);
 
-const OTHER_HEADING_WORDS = createWordSet(`
-  grade year term module stage phase chapter vowel vowels consonant consonants sound sounds blends
-  digraphs prefix prefixes suffix suffixes homophones plurals contractions syllable syllables
-  endings nouns verbs adjectives adverbs newsletter elementary primary academy kindergarten
-  worksheet worksheets activities sentences definitions mr mrs ms
-`);
+/** Words that are a heading on their own when capitalized in a lowercase list. */
+export const SECTION_TITLE_WORDS: ReadonlySet<string> = new Set([
+  ...LIST_LABEL_WORDS,
+  ...createWordSet(`
+    name date score homework phonics reading math maths grammar pattern example directions vowel
+    vowels consonant consonants blends digraphs prefix prefixes suffix suffixes homophones plurals
+    contractions syllable syllables endings nouns verbs adjectives adverbs newsletter kindergarten
+    worksheet worksheets activities sentence sentences definition definitions advertisement
+  `),
+]);
 
 export const HEADING_WORDS: ReadonlySet<string> = new Set([
-  ...LIST_LABEL_WORDS,
+  ...SECTION_TITLE_WORDS,
   ...METADATA_WORDS,
-  ...OTHER_HEADING_WORDS,
+  ...createWordSet('grade year term module stage phase chapter sound sounds elementary primary'),
 ]);
+
+/** Vowel spellings that phonics headings name. */
+export const VOWEL_GRAPHEMES = createWordSet(`
+  e i o u y ai ay au aw ea ee ei ew ey ie oa oe oi oo ou ow oy ue ui ar er ir ur ure igh eigh augh
+  ough ang ing ong ung ank onk unk ed es est le el al ly ous tion sion cian ture dge ge ce qu un re
+`);
 
 export const CALENDAR_WORDS = createWordSet(`
   monday tuesday wednesday thursday friday saturday sunday january february march april may june
