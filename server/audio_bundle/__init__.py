@@ -1,0 +1,1 @@
+"""Generates the recordings and sound effects that the app bundles."""
