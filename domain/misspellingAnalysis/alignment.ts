@@ -63,7 +63,7 @@ export function alignSpellings(answer: string, expected: string): Edit[] {
 
 type Cell = { cost: number; operation?: Operation };
 
-/** Cell `[row][column]` starts the cheapest alignment of `answer[row:]` with `expected[column:]`. */
+/** Cell `[row][column]` starts the best alignment of `answer[row:]` with `expected[column:]`. */
 function buildAlignmentTable(answer: string[], expected: string[]): Cell[][] {
   const table: Cell[][] = Array.from({ length: answer.length + 1 }, () => []);
 

@@ -1,4 +1,5 @@
 export type PatternId =
+  | 'homophone'
   | 'apostrophe'
   | 'wordBreak'
   | 'doubledConsonant'
@@ -35,6 +36,10 @@ export type PatternId =
 
 /** Text for the parent view. */
 export const PATTERN_DESCRIPTIONS: Record<PatternId, { name: string; advice: string }> = {
+  homophone: {
+    name: 'Words that sound alike',
+    advice: 'Meaning decides the spelling. Make up a sentence for each: their coats, over there.',
+  },
   apostrophe: {
     name: 'Apostrophes',
     advice:

@@ -8,7 +8,7 @@ export const AFFIX_RULES: Rule[] = [
     patternId: 'tionEnding',
     letters: ['tion', 'sion', 'ssion', 'cian'],
     written: /^(sh|ch|tch|ss?|t|c|zh?|j)[aeiou]*ne?$/,
-    before: /[aeiouy].*[^s]$|^[aeiou]$|es$/,
+    before: /[aeiouy]/,
     after: /^(s|ed|al|ally|ary)?$/,
     formatTip: formatWordPartTip,
   },
@@ -86,6 +86,14 @@ export const AFFIX_RULES: Rule[] = [
     after: END_OR_PLURAL,
     exceptions: /isle/,
     formatTip: formatFinalSyllableTip,
+  },
+  {
+    patternId: 'leEnding',
+    letters: [...'bdfgptz'].map((consonant) => `${consonant}le`),
+    written: /^[aeiou]?l$/,
+    after: END_OR_PLURAL,
+    isApplicable: ({ letters, before }) => before.endsWith(letters.charAt(0)),
+    formatTip: ({ letters }) => `This word has a double ${letters.charAt(0)}, then le.`,
   },
   {
     patternId: 'leEnding',

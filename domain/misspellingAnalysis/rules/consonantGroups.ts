@@ -1,18 +1,11 @@
 import type { Span } from '../spans';
 import { describePosition, formatSpellingTip, type Rule } from './rule';
+import { WORDS_WITH_FALSE_BLEND, WORDS_WITH_FALSE_DIGRAPH } from './wordLists';
 
 const BLENDS = [
   'bl br cl cr dr fl fr gl gr pl pr sc sk sl sm sn sp st sw tr tw',
   'ct ft ld lf lk lp lt mp nd nk nt pt xt',
 ].flatMap((line) => line.split(' '));
-
-/** Words in which one letter of an apparent blend is silent. */
-const SILENT_BLEND_WORDS =
-  /sc[eiy]|muscl|isl[ae]|[sf]t(le|ling|en)|stm|stn|answer|sword|^two|ould($|n|')|[ch]alf|[ao]lk|receipt|^pt|nd(some|kerch|wich)|grand.|indict|mpt/;
-
-/** Words in which the letters of an apparent digraph are pronounced separately or as one of them. */
-const SPLIT_DIGRAPH_WORDS =
-  /[ts]h(ouse|ood|ole|old|ead|ill|eart|and|awk|orse|opper)|^(mis|dis)h[aeo][^sd]|^thom|thyme|^thai|thames|asthma|isthmus|yacht|posthum/;
 
 export const CONSONANT_GROUP_RULES: Rule[] = [
   {
@@ -40,14 +33,14 @@ export const CONSONANT_GROUP_RULES: Rule[] = [
     patternId: 'digraph',
     letters: ['th'],
     written: ['t', 'h', 'f', 'ff', 'v', 'd'],
-    exceptions: SPLIT_DIGRAPH_WORDS,
+    exceptions: WORDS_WITH_FALSE_DIGRAPH,
     formatTip: formatDigraphTip,
   },
   {
     patternId: 'digraph',
     letters: ['sh', 'ch'],
     written: ['s', 'c', 'h', 'j', 'sh', 'ch'],
-    exceptions: SPLIT_DIGRAPH_WORDS,
+    exceptions: WORDS_WITH_FALSE_DIGRAPH,
     formatTip: formatDigraphTip,
   },
   {
@@ -68,7 +61,7 @@ export const CONSONANT_GROUP_RULES: Rule[] = [
     letters: BLENDS,
     // A following h or "ion" changes the second letter's sound, as in month and action.
     after: /^(?!h|ch|i[ao]|ur[aey]|ual)/,
-    exceptions: SILENT_BLEND_WORDS,
+    exceptions: WORDS_WITH_FALSE_BLEND,
     isApplicable: ({ letters, written }) => [...letters].includes(written),
     formatTip: ({ letters, written }) =>
       `Say it slowly and listen for the ${letters.replace(written, '')} in ${letters}.`,

@@ -1,7 +1,5 @@
-import { describePosition, formatSpellingTip, type Rule } from './rule';
-
-const HARD_CH_WORDS =
-  /^sch[eo]|^chr|^chl|^(head|tooth|back|ear)?ach(e|ing)|^ch(aracter|emi|or[ua]|ord|ao|oir|amel|asm)|stomach|^echo|anchor|orchestr|orchid|tech|mechan|monarch|archit|psych/;
+import { describePosition, formatSpellingTip, getWord, type Rule } from './rule';
+import { HARD_CH_WORDS, WORDS_WITHOUT_SOFT_G } from './wordLists';
 
 /** Rules for a consonant sound that the answer gives another of its spellings. */
 export const CONSONANT_SOUND_RULES: Rule[] = [
@@ -66,7 +64,7 @@ export const CONSONANT_SOUND_RULES: Rule[] = [
     patternId: 'kSound',
     letters: ['ch'],
     written: ['c', 'k', 'ck'],
-    isApplicable: ({ before, after }) => HARD_CH_WORDS.test(`${before}ch${after}`),
+    isApplicable: (span) => HARD_CH_WORDS.test(getWord(span)),
     formatTip: (span) => `The k sound ${describePosition(span)} is spelled ch.`,
   },
   {
@@ -82,7 +80,7 @@ export const CONSONANT_SOUND_RULES: Rule[] = [
     written: ['s', 'ss', 'sc'],
     before: /(^|[^s])$/,
     after: /^[eiy]/,
-    exceptions: /ci(a|ou|en|on)|ocean|cello|ace(ous|an)|licorice|species|concerto/,
+    exceptions: /ci(a|ou|en|on)|ocean|cell[oi]|glacier|ace(ous|an)|licorice|species|concerto/,
     formatTip: ({ after }) => `The s sound before the ${after.charAt(0)} is spelled c.`,
   },
   {
@@ -105,8 +103,7 @@ export const CONSONANT_SOUND_RULES: Rule[] = [
     letters: ['g'],
     written: ['j'],
     after: /^[eiy]/,
-    exceptions:
-      /gg[ey]|ggi|^(for|tar|to)?g(et|ive|ivi|ift|irl|ear|ee|eck|ill|ig[^a]|idd|eys)|(fi|^a|ha|hu|^si|^li|lo|ro|ou|^ri|bri|wi|ba)ng[ei]|(ti|ea|bur)ger|begin|bagel/,
+    exceptions: WORDS_WITHOUT_SOFT_G,
     formatTip: ({ after }) => `The j sound before the ${after.charAt(0)} is spelled g.`,
   },
   {

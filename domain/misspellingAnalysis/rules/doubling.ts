@@ -1,4 +1,5 @@
 import { describePosition, type Rule } from './rule';
+import { WORDS_WITHOUT_SUFFIX_DOUBLING } from './wordLists';
 
 const CONSONANTS = [...'bcdfgklmnprstvz'];
 
@@ -9,8 +10,7 @@ export const DOUBLING_RULES: Rule[] = [
     letters: ['bb', 'dd', 'gg', 'mm', 'nn', 'pp', 'rr', 'tt'],
     before: /([^aeiou]|qu)[aeiou]$/,
     after: /^(ing|ed|est)$/,
-    exceptions:
-      /^(butt|purr|whirr|burr|herring|pudding|lemming|cunning|suggest|boycott|[jr][au]gged)/,
+    exceptions: WORDS_WITHOUT_SUFFIX_DOUBLING,
     isApplicable: ({ letters, written }) => letters === written + written,
     formatTip: ({ written, after }) => `Double the ${written} before you add -${after}.`,
   },

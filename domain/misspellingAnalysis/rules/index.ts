@@ -2,11 +2,12 @@ import { AFFIX_RULES } from './affixes';
 import { CONSONANT_GROUP_RULES } from './consonantGroups';
 import { CONSONANT_SOUND_RULES } from './consonantSounds';
 import { DOUBLING_RULES } from './doubling';
+import { FINAL_E_RULES } from './finalE';
 import { INFLECTION_RULES } from './inflections';
 import { LETTER_ORDER_RULES } from './letterOrder';
 import { PUNCTUATION_RULES } from './punctuation';
 import type { Rule } from './rule';
-import { FINAL_E_RULES, SILENT_LETTER_RULES } from './silentLetters';
+import { SILENT_LETTER_RULES } from './silentLetters';
 import { SINGLE_VOWEL_RULES } from './singleVowels';
 import { VOWEL_TEAM_RULES } from './vowelTeams';
 

@@ -1,8 +1,16 @@
 import { formatEndingTip, OMITTED, type Rule } from './rule';
+import { WORDS_WITHOUT_E_BASE, WORDS_WITHOUT_ED_SUFFIX, WORDS_WITHOUT_Y_BASE } from './wordLists';
 
 const ED_STEM = /[aeiouy].*[^e]$/;
-const WORDS_WITHOUT_ED_SUFFIX =
-  /(hundred|sacred|^naked|wicked|hatred|kindred|infrared|biped|moped|[^b]bred|(bob|mi)sled|(em|sea|[dhtk]|er)bed|(blood|water|wood)shed|(over|under|un)fed|alfred|mildred)$/;
+
+/** Stems that cannot end a word without an e. */
+const E_STEMS = [
+  /^[^aeiou]*[aeiouy][bdfgklmnprstz]$/, // mak-
+  /[aeiouy].*([cv]|[dr]g|[bcdfgkptz]l)$|u$/, // danc-, judg-, giggl-, argu-
+  /([aeiou]{2}[sz]|[inpr]s)$/, // freez-, surpris-
+  /[^aeiou](at|id|iz|ur|ut|ak|ok|ag)$/, // decid-
+  /(excit|invit|writ|chang|com)$/,
+];
 
 /** Rules for the changes that a base word undergoes before a suffix. */
 const STEM_CHANGE_RULES: Rule[] = [
@@ -12,8 +20,7 @@ const STEM_CHANGE_RULES: Rule[] = [
     written: /^(e?y|ye|[ie]|ee)[sd]$/,
     before: /.[^aeiou]$/,
     after: /^$/,
-    exceptions:
-      /^(ser|spec|rab|mov|cook|zomb|brown|calor|prair|pix|gen|goal|rook|hood|smooth|self|aunt|bird|coll|magp|neckt|unt|bel|underl|vegg|hipp)ie/,
+    exceptions: WORDS_WITHOUT_Y_BASE,
     isApplicable: ({ letters, written }) => letters.slice(-1) === written.slice(-1),
     formatTip: ({ letters }) => `Change the y to i, then add -${letters.slice(1)}.`,
   },
@@ -23,8 +30,7 @@ const STEM_CHANGE_RULES: Rule[] = [
     written: ['y', 'yi'],
     before: /.[^aeiou]$/,
     after: /^(er|est|ly|ness|ful|less)$/,
-    exceptions:
-      /^(sold|cash|front|barr|terr|glac|prem|cour|caval|chandel|pr|pl|fam|em|sic|hom|rap|doss|financ)i/,
+    exceptions: WORDS_WITHOUT_Y_BASE,
     formatTip: ({ after }) => `Change the y to i, then add -${after}.`,
   },
   {
@@ -54,12 +60,9 @@ const STEM_CHANGE_RULES: Rule[] = [
     patternId: 'dropE',
     letters: ['ing'],
     written: ['eing'],
-    // Only stems that cannot end a word without an e: mak-, danc-, giggl-, surpris-, excit-.
-    before:
-      /(^[^aeiou]*[aeiouy][bdfgklmnprstz]|[cuv]|[dr]g|[bcdfgkptz]l|[aeiou]{2}[sz]|[inpr]s|[^aeiou](at|id|iz|ur|ut|ak|ok|ag)|(exc|inv|wr)it|chang|com)$/,
     after: /^s?$/,
-    exceptions:
-      /^(during|viking|bus|gas|bias|debut|murmur|combat|sibling|duckling|dumpling|seedling|sapling|inkling|weakling)/,
+    exceptions: WORDS_WITHOUT_E_BASE,
+    isApplicable: ({ before }) => E_STEMS.some((stem) => stem.test(before)),
     formatTip: () => 'Drop the e before you add -ing.',
   },
   {
@@ -79,7 +82,8 @@ const ED_RULES: Rule[] = [
     written: ['t', 'et'],
     before: /[aeiou].*([pkfxc]|ss|[cs]h)$/,
     after: /^$/,
-    exceptions: /^(naked|wicked|crooked|biped)$/,
+    exceptions: WORDS_WITHOUT_ED_SUFFIX,
+    isApplicable: ({ before }) => before !== 'crook',
     formatTip: () => 'It sounds like t, but the ending is -ed.',
   },
   {

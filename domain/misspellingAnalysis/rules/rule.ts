@@ -16,6 +16,9 @@ export type Rule = {
   formatTip: (span: Span) => string;
 };
 
+/** The conditions on the expected word, for rules that differ in nothing else. */
+export type RuleContext = Omit<Rule, 'patternId' | 'written' | 'formatTip'>;
+
 export const VOWELS = [...'aeiou'];
 export const OMITTED = [''];
 
@@ -28,7 +31,7 @@ export function matchesRule(rule: Rule, span: Span): boolean {
     matchesText(rule.written, span.written) &&
     matchesText(rule.before, span.before) &&
     matchesText(rule.after, span.after) &&
-    !rule.exceptions?.test(span.before + span.letters + span.after) &&
+    !rule.exceptions?.test(getWord(span)) &&
     (rule.isApplicable?.(span) ?? true)
   );
 }
@@ -36,6 +39,10 @@ export function matchesRule(rule: Rule, span: Span): boolean {
 function matchesText(condition: string[] | RegExp | undefined, text: string): boolean {
   if (condition === undefined) return true;
   return Array.isArray(condition) ? condition.includes(text) : condition.test(text);
+}
+
+export function getWord({ before, letters, after }: Span): string {
+  return before + letters + after;
 }
 
 /** Returns the phrase that locates `span` in a tip, such as "after the r". */

@@ -1,13 +1,11 @@
-import { describePosition, OMITTED, STEM, type Rule } from './rule';
+import { describePosition, type Rule, type RuleContext } from './rule';
 
-type SilentLetterContext = Pick<Rule, 'letters' | 'before' | 'after' | 'exceptions'>;
-
-const SILENT_LETTER_CONTEXTS: SilentLetterContext[] = [
+const SILENT_LETTER_CONTEXTS: RuleContext[] = [
   {
     letters: ['b'],
     before: /m$/,
     after: /^(s|ed|ing|ly|ness)?$/,
-    exceptions: /(assem|hum|nim|crum)bly/,
+    exceptions: /(assem|hum|nim|crum)bly|^embed/,
   },
   { letters: ['b'], before: /(clim|plum|bom)$/, after: /^ers?$/ },
   { letters: ['b'], before: /(de|dou)$/, after: /^t/ },
@@ -49,15 +47,6 @@ const SILENT_LETTER_CONTEXTS: SilentLetterContext[] = [
   { letters: ['w'], before: /^(ans|s|t)$/, after: /^(er|ord|o$)/, exceptions: /swerv|twerp/ },
 ];
 
-/** Words whose final e is pronounced although a syllable and a consonant precede it. */
-const PRONOUNCED_FINAL_E_WORDS = [
-  'abalone acne adobe aborigine anemone ante apache aphrodite apostrophe attache blase cafe',
-  'calliope canape catastrophe chile chipotle cliche coyote dilettante epitome facsimile fiance',
-  'finale forte guacamole hyperbole karaoke karate kamikaze latte machete macrame maybe nike',
-  'penelope phoebe posse protege psyche recipe reveille saute sesame simile souffle tamale',
-  'ukulele vigilante andante curare furore hebe padre passe syncope synecdoche yosemite',
-].flatMap((line) => line.split(' '));
-
 export const SILENT_LETTER_RULES: Rule[] = [
   ...SILENT_LETTER_CONTEXTS.map((context): Rule => ({
     ...context,
@@ -81,44 +70,5 @@ export const SILENT_LETTER_RULES: Rule[] = [
     after: /^s?$/,
     exceptions: /^(ague|appl|commun|risq)/,
     formatTip: ({ before }) => `The ue after the ${before.slice(-1)} is silent.`,
-  },
-];
-
-export const FINAL_E_RULES: Rule[] = [
-  {
-    patternId: 'silentE',
-    letters: ['e'],
-    written: OMITTED,
-    before: STEM,
-    after: /^s?$/,
-    // After a hissing sound, -es is a syllable.
-    exceptions: /([cgsxz]|[cs]h)es$|^(hades|ares|diabetes|achilles|hercules)$/,
-    isApplicable: ({ before }) => !PRONOUNCED_FINAL_E_WORDS.includes(`${before}e`),
-    formatTip: ({ before }) => `Don't forget the silent e after the ${before.slice(-1)}.`,
-  },
-  {
-    patternId: 'silentE',
-    letters: ['e'],
-    written: OMITTED,
-    before: /^(some|home|nine|safe|fire|life|base|care|side|time|house|horse|police|there|where)$/,
-    after: /^(ty|teen|thing|times?|body|where|how|work|m[ae]n|ball|walk|fore|place|hold|back)/,
-    formatTip: ({ before }) => `Don't forget the silent e after the ${before.slice(-1)}.`,
-  },
-  {
-    patternId: 'silentE',
-    letters: ['e'],
-    written: OMITTED,
-    before: /[aeiou]([^aeiouwxy]|[nr][cgs])$/,
-    after: /^(ly|ful|fully|less|ness|ments?)$/,
-    exceptions: /^(element|vehement|tenement)/,
-    formatTip: ({ after }) => `Keep the silent e before -${after}.`,
-  },
-  {
-    patternId: 'extraE',
-    letters: [''],
-    written: ['e'],
-    before: STEM,
-    after: /^$/,
-    formatTip: ({ before }) => `This word ends with ${before.slice(-1)}. It needs no e after it.`,
   },
 ];

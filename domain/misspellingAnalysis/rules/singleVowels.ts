@@ -1,14 +1,21 @@
 import type { Span } from '../spans';
-import { describePosition, formatEndingTip, STEM, VOWELS, type Rule } from './rule';
+import {
+  describePosition,
+  formatEndingTip,
+  getWord,
+  STEM,
+  VOWELS,
+  type Rule,
+  type RuleContext,
+} from './rule';
+import {
+  O_AS_SHORT_U_WORDS,
+  WORDS_WITH_FINAL_STRESS,
+  WORDS_WITH_WEAK_PREFIX,
+  WORDS_WITHOUT_SHORT_VOWEL,
+} from './wordLists';
 
 const ONSET = /^([^aeiouy]*|y|s?qu)$/;
-
-/** Closed syllables whose vowel is not short: find, cold, ball, want, push, son and the like. */
-const NON_SHORT_VOWEL_WORDS =
-  /i(nd|ld|gh|gn)|^(climb|pint|ninth|christ$|isl|title|rifle|bible|idle)|o(ld|ll|lt|lk)|^(m|p|h|gh)ost|^(both|comb|tomb|womb|gross|of$|from|front|month|monk|sons?$|tons?$|won|whom|only)|other|al[lkmtd]|(w|wh|qu)a[^gcx]|^(p|b|f)u(ll|sh|ss|dding)|^put|ang[ei]|[thpw]ast[eiy]|[ai]n[gk]|pretty/;
-
-const O_AS_SHORT_U_WORDS =
-  /^(g?lov|abov|shov|dove|oven|(dis|un|re)?cover|govern|(be|wel)?com(e$|es|ing)|some|done|none|(m|br|sm|an)?other|nothing|mon(th|ey|k|day)|honey|front|[stw]ons?$|wonder|among|tongue|dozen|colou?r$|comfort|company|stomach|sponge|onion|of$|from)/;
 
 const IRREGULAR_VOWEL_RULES: Rule[] = [
   {
@@ -23,8 +30,8 @@ const IRREGULAR_VOWEL_RULES: Rule[] = [
     patternId: 'irregularVowel',
     letters: ['o'],
     written: ['u', 'ou', 'a'],
-    before: /^([^o]*)$/,
-    isApplicable: ({ before, after }) => O_AS_SHORT_U_WORDS.test(`${before}o${after}`),
+    before: /^[^o]*$/,
+    isApplicable: (span) => O_AS_SHORT_U_WORDS.test(getWord(span)),
     formatTip: () => 'It sounds like "uh", but it is spelled with o.',
   },
   {
@@ -41,6 +48,7 @@ const IRREGULAR_VOWEL_RULES: Rule[] = [
     written: /^(or|aw|au|o)l{0,2}$/,
     before: /^([bcfhtw]|sm|st|ch)?$/,
     after: /^(s?$|k|t$|ed|ing|ways|so|most|ready)/,
+    exceptions: /^(alk|bal[ei])/,
     formatTip: ({ letters }) => `You hear "aw", but this word is spelled with ${letters}.`,
   },
   {
@@ -49,6 +57,7 @@ const IRREGULAR_VOWEL_RULES: Rule[] = [
     written: ['oo', 'o', 'ou'],
     before: /^[bfp]$/,
     after: /^(ll|sh|ts?$|tting)/,
+    exceptions: /^but/,
     formatTip: () => 'It sounds like the oo in book, but write u.',
   },
   {
@@ -61,35 +70,43 @@ const IRREGULAR_VOWEL_RULES: Rule[] = [
   },
 ];
 
-type VowelContext = Pick<Rule, 'letters' | 'before' | 'after' | 'exceptions'>;
+/** The syllable after one of these prefixes usually carries the stress: begin, admit, forget. */
+const PREFIX_AND_ONSET =
+  /^([aeo]|be|de|re|in|un|up|for|pre|per|pro|co[nm]|dis|su[bgs]|with|under)[^aeiou]{1,3}$/;
 
 /** Spelling does not show stress, so these are the contexts in which a vowel is rarely stressed. */
-const UNSTRESSED_CONTEXTS: VowelContext[] = [
-  // The last syllable: garden, bottom, pocket, listened, bravest.
+const UNSTRESSED_CONTEXTS: RuleContext[] = [
+  // The last syllable: garden, bottom, pocket, listened, definite, bonus, patient.
   {
     letters: VOWELS,
     before: STEM,
-    after: /^((n|m|t|l|nt|nd|st|c)(s|ed|ing|ly)?|nc[ey]s?|ss|ges?|ble|bly)$/,
-    exceptions:
-      /^(a|be|de|re|ex|in|un|up|for|pre|per|con|com|ad|ac|at|as|dis|sub|sug|sus|off?|e|o|with|under|pro)[^aeiou]{0,2}[aeiou][^aeiou]+(ed|ing)?$/,
+    after: /^((n|m|t|l|nt|nd|st|c)(s|ly)?|nc[ey]s?|ss|ges?|ble|bly)$/,
+    exceptions: WORDS_WITH_FINAL_STRESS,
+    isApplicable: ({ before }) => !PREFIX_AND_ONSET.test(before),
   },
+  { letters: ['e'], before: STEM, after: /^n(ed|ing)$/ },
+  { letters: ['a', 'i'], before: /[aeiou][^aeiou]+[aeiou]+[lnrs]$/, after: /^te(ly)?$/ },
   { letters: ['a', 'i', 'u'], before: STEM, after: /^s$/ },
   { letters: ['a', 'e'], before: /[^aeiou]i$/, after: /^n(t|ts|tly|ces?)$/ },
-  // A middle syllable before a weak ending: separate, family, different, animal.
-  {
+  // A middle syllable before a weak ending: family, separate, different, furniture.
+  ...[
+    /^([rltgn]|ph)(y|ies)$/,
+    /^[^aeiou]r?(at(e[sd]?|ely|ing|ions?|ors?)|ite|itely)$/,
+    /^r(ent|ence|al|ous|est|able)(s|ed|ing|ly)?$/,
+    /^[tnc](ent|ence)(s|ly)?$/,
+    /^(mals?|ment(s|al|ary)?|ful|t(ive|ure|ude)s?)$/,
+  ].map((after) => ({
     letters: VOWELS,
     before: STEM,
-    after:
-      /^(([rltgn]|ph)(y|ies)|[^aeiou]r?(at(e[sd]?|ely|ing|ions?|ors?)|ite|itely)|[rtndc](ent|ant|ence|ance|al|ous|est|able)(s|ed|ing|ly)?|mals?|ment(s|al|ary)?|ful|t(ive|ure|ude)s?)$/,
+    after,
     // A silent e before a suffix is not a syllable.
-    exceptions: /[^l]e(ments?|ly|ful)$|(nine|safe)ty/,
-  },
-  // An open prefix: because, decide, remember.
+    isApplicable: (span: Span) => !/^e(ments?|ly|ful|ty)$/.test(span.letters + span.after),
+  })),
+  { letters: ['e', 'i'], before: STEM, after: /^(cal|cant|nal|dent|dence|table)(s|ly)?$/ },
   {
     letters: ['e'],
     before: /^(b|d|r|pr)$/,
-    after:
-      /^(cause|fore|g[aiu]n|lie[fv]|ha[vl]|hind|tween|c[ao]m[ei]|long|low|side[s]?$|cid|cei|ci[s]|mem|mind|mov|main|p[el][ayi]|port|pare|pend|turn|sult|tend|vent|ward|light|fen[dcs]|scri|stroy|sign$|quire|fus)/,
+    isApplicable: (span) => WORDS_WITH_WEAK_PREFIX.test(getWord(span)),
   },
 ];
 
@@ -100,7 +117,7 @@ export const SINGLE_VOWEL_RULES: Rule[] = [
     letters: ['able', 'ible', 'ance', 'ence', 'ary', 'ery', 'ory'],
     before: STEM,
     after: /^s?$/,
-    exceptions: /^(un|en|dis|unst)able|^(adv|rom|enh|fin)ance|commence/,
+    exceptions: WORDS_WITH_FINAL_STRESS,
     isApplicable: ({ letters, written }) =>
       VOWELS.includes(written.charAt(0)) && written.slice(1) === letters.slice(1),
     formatTip: formatEndingTip,
@@ -117,7 +134,8 @@ export const SINGLE_VOWEL_RULES: Rule[] = [
     written: /^[aeiou]{0,2}$/,
     before: ONSET,
     after: /^([^aeiouyrwh'][^aeiouy']*|[^aeiouyrwh'][^aeiouylr']+(y|er|ing|ed|en|et|le)s?)$/,
-    exceptions: NON_SHORT_VOWEL_WORDS,
+    exceptions: WORDS_WITHOUT_SHORT_VOWEL,
+    isApplicable: (span) => !O_AS_SHORT_U_WORDS.test(getWord(span)),
     formatTip: (span) => `Listen for the short ${span.letters} sound ${describePosition(span)}.`,
   },
 ];

@@ -1,45 +1,25 @@
 import type { Span } from '../spans';
-import { describePosition, type Rule } from './rule';
+import { describePosition, type Rule, type RuleContext } from './rule';
+import { WORDS_WITH_FALSE_VOWEL_TEAM } from './wordLists';
 
-type TeamContext = Pick<Rule, 'letters' | 'before' | 'after' | 'exceptions'>;
-
-/** Contexts in which two letters spell one vowel. The exceptions split them across syllables. */
-const TEAM_CONTEXTS: TeamContext[] = [
-  { letters: ['ai'], after: /^[^rc]/, exceptions: /naiv|ais[mt]s?$(?<!waists?)|aing$|dais$/ },
-  { letters: ['ee'], after: /^($|[^r])/, exceptions: /^p?ree(n|m|x|st|le[c]|va|du)|^deem[p]/ },
-  {
-    letters: ['ea'],
-    after: /^[^ru]/,
-    exceptions:
-      /creat(?!ur)|^(un|over)?p?rea(ct|dj|dm|ff|g|li|llo|mb|n|pp|ss|w)|theat|[^p]eabl|eanc|eant(?<!meant)|(cer|id|or|in|nn)eal|(oc|op|bb|or|an|ac|il|ul)ean|(me|use|ine)at(e|i[no])|eage(?!r)|(ncre|ere|ave)a|beat(ri|if)|seattle|meander/,
-  },
+/** Contexts in which the letters spell one vowel. Teams before r are r-controlled vowels. */
+const TEAM_CONTEXTS: RuleContext[] = [
+  { letters: ['ee', 'oo', 'ou'], after: /^(?!r)/ },
+  { letters: ['au'], before: /(^|[^e])$/, after: /^(?!r)/ },
+  { letters: ['ai'], after: /^[^rc]/ },
+  { letters: ['ea', 'oa'], after: /^[^ru]/ },
   { letters: ['ea'], before: /^(s|t|p|fl|pl)$/, after: /^$/ },
-  {
-    letters: ['oa'],
-    after: /^[^r]/,
-    exceptions: /^(boas$|koal|oas|noah)|coa(li|le|g|u|xi)|zoa|choa|croat/,
-  },
-  { letters: ['oo'], after: /^($|[^r])/, exceptions: /coop(era|t)|zoolog/ },
-  { letters: ['oi'], after: /^(?!ng|r)/, exceptions: /(her|st|eg|sol|z)oi|coinc/ },
-  { letters: ['ou', 'au'], after: /^($|[^r])/ },
-  {
-    letters: ['ay', 'oy', 'ey', 'aw', 'ew', 'ow'],
-    after: /^($|[^aeiouyhr]|e[dr]s?$|els?$|ing$|al$)/,
-  },
+  { letters: ['oi'], after: /^(?!ng|r)/ },
+  { letters: ['ay', 'oy', 'ey', 'aw', 'ew', 'ow'], after: /^($|[^aeiouyhr]|e[dlr]s?$|ing$|al$)/ },
   { letters: ['ue'], before: /[^gq]$/, after: /^(s|d|sday)?$/ },
-  {
-    letters: ['ui'],
-    before: /(fr|j|s|br|cr|n)$/,
-    after: /^(t|c[ey]|s[ea])/,
-    exceptions: /uit(y|ies)|jesuit|suite/,
-  },
+  { letters: ['ui'], before: /(fr|j|s|br|cr|n)$/, after: /^(t|c[ey]|s[ea])/ },
   { letters: ['oe'], before: /^(t|h|f|w|d|g|sh|can)$/, after: /^s?$/ },
   { letters: ['ie'], after: /^(f|v|ld|ce|ge|k|$)/ },
   { letters: ['ie'], before: /^.$/, after: /^[sd]$/ },
+  { letters: ['ie'], before: /fr$/, after: /^nd/ },
+  { letters: ['ei'], before: /c$|^[snv]?$/, after: /^(v|pt|t$|l|z|ther|ns?$)/ },
   { letters: ['eo'], after: /^(ple|pard)/ },
   { letters: ['eau'], before: /^b$/ },
-  { letters: ['ie'], before: /fr$/, after: /^nd/ },
-  { letters: ['ei'], before: /(c|^s|^n|^v|^)$/, after: /^(v|pt|t$|l|z|ther|ns?$)/ },
 ];
 
 const GH_RULES: Rule[] = [
@@ -78,6 +58,7 @@ export const VOWEL_TEAM_RULES: Rule[] = [
   ...TEAM_CONTEXTS.map((context): Rule => ({
     ...context,
     patternId: 'vowelTeam',
+    exceptions: WORDS_WITH_FALSE_VOWEL_TEAM,
     written: /^([aeiouy]{1,2}|[aeo]w|o[ou]?re?)$/,
     formatTip: (span) => `Use the vowel team ${span.letters} ${describePosition(span)}.`,
   })),
