@@ -14,6 +14,7 @@ blueprint = Blueprint("define", __name__, description="Definition suggestions")
 @blueprint.arguments(DefinitionQuerySchema(), location="query", as_kwargs=True)
 @blueprint.response(200, DefinitionSchema)
 @blueprint.alt_response(404, schema=ErrorSchema, description="The word is not in the dictionary")
+@blueprint.alt_response(422, schema=ErrorSchema, description="`word` is invalid")
 @blueprint.alt_response(429, schema=ErrorSchema, description="The rate limit is exceeded")
 def get_definition(word: str) -> dict[str, str]:
     """Get a definition for children that does not contain the word."""

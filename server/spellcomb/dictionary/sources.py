@@ -14,6 +14,7 @@ class DictionarySources:
     builtin_word_paths: list[Path]
     dictionary_paths: list[Path]
     """Tab-separated files, in order of precedence."""
+    inflection_senses_path: Path
     wordnet_directory: Path
 
     @classmethod
@@ -26,6 +27,7 @@ class DictionarySources:
                 config["DICTIONARY_DIRECTORY"] / "dictionary.tsv",
                 config["DICTIONARY_DIRECTORY"] / "wordnet_overrides.tsv",
             ],
+            inflection_senses_path=config["DICTIONARY_DIRECTORY"] / "inflection_senses.tsv",
             wordnet_directory=config["WORDNET_DIRECTORY"],
         )
 
@@ -35,6 +37,7 @@ class DictionarySources:
         paths = [
             *self.builtin_word_paths,
             *self.dictionary_paths,
+            self.inflection_senses_path,
             *sorted(self.wordnet_directory.glob("*.*")),
             *sorted(package_directory.glob("*.*")),
         ]
