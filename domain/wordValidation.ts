@@ -19,7 +19,7 @@ const LATIN_LETTERS = 'A-Za-zÀ-ÖØ-öø-ɏḀ-ỿ';
 const LETTER = new RegExp(`[${LATIN_LETTERS}]`);
 const INVALID_CHARACTER = new RegExp(`[^${LATIN_LETTERS}'-]`);
 /** Matches `hope(ing)` and `hope + ing`. */
-const UNJOINED_SUFFIX = /^[^\s()+]+ ?(?:\([a-z ,/-]+\)|\+ ?-?[a-z]+)$/i;
+const UNJOINED_SUFFIX = /^[^\s()+]+ ?(?:\([a-z ,/–-]+\)|\+ ?-?[a-z]+)$/i;
 
 /** Returns the reason why `text` cannot be saved as a word, or `undefined` if it can. */
 export function validateWord(text: string): WordError | undefined {

@@ -21,7 +21,9 @@ export function attachColumnDefinitions(lines: ParsedLine[]): ParsedLine[] {
   const flashcardCount = pairs.filter(hasDefinition).length;
   if (flashcardCount * 2 < pairs.length) return lines;
 
-  const undefinedPairs = new Set(pairs.filter((line) => !hasDefinition(line)));
+  const undefinedPairs = new Set(
+    pairs.filter((line) => !hasDefinition(line) && line.segments[1]?.type !== 'prose'),
+  );
   return lines.map((line) =>
     undefinedPairs.has(line) ? defineLine(line, line.cells[0], line.cells[1]) : line,
   );
@@ -42,7 +44,9 @@ export function attachNextLineDefinitions(lines: ParsedLine[]): ParsedLine[] {
     for (const line of body) revisedLines.set(line, [{ ...line, segments: [] }]);
     const definitionLine = body.find((line) => !isPartOfSpeech(getText(line)));
     if (!definitionLine) continue;
-    revisedLines.set(headword, [defineLine(headword, getText(headword), getText(definitionLine))]);
+    const definition = getText(definitionLine);
+    const segments = headword.segments.map((segment) => ({ ...segment, definition }));
+    revisedLines.set(headword, [{ ...headword, segments }]);
     revisedLines.set(definitionLine, []);
   }
   return lines.flatMap((line) => revisedLines.get(line) ?? [line]);
@@ -90,14 +94,15 @@ function endsGlossaryEntry(line: ParsedLine): boolean {
 }
 
 function isHeadword(line: ParsedLine): boolean {
-  const [word] = getWords(line);
+  const [word, ...otherSegments] = line.segments;
   const text = getText(line);
   return (
-    word !== undefined &&
+    word?.type === 'word' &&
+    !word.definition &&
     isValidWord(word.text) &&
     !isPartOfSpeech(text) &&
     (line.hasMarker || !isCapitalized(text) || !hasTerm(text, HEADING_WORDS)) &&
-    createDefinedWord(text, '')?.[0]?.text === word.text
+    otherSegments.every(({ type }) => type === 'label')
   );
 }
 

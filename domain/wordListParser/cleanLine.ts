@@ -10,16 +10,25 @@ const QUOTATION_PREFIX = /^(?:> ?){1,5}/;
 const QUOTED_ARRAY = /^\[(["'].*)\]$/;
 const MARKDOWN_BOLD = /\*\*/g;
 const MARKDOWN_UNDERSCORES = /\b_{1,2}([^_\s][^_]*)_{1,2}\b/g;
-const ANSWER_BLANK = /_{2,}|\.{4,}|…{2,}/g;
+const BLANK_OR_RULE = /_{2,}|-{4,}|\.{4,}|…{2,}/g;
+
+/** Matches a quoted CSV field of several words, in any column but the first. */
+const QUOTED_TEXT_FIELD = /[\t,;]"(?=[^" ]* )[^"]*"(?=[\t,;\r\n]|$)/g;
+
+/** Replaces the line breaks inside spreadsheet cells with spaces. */
+export function joinMultilineFields(text: string): string {
+  return text.replace(QUOTED_TEXT_FIELD, (field) => field.replace(/[\r\n]+/g, ' '));
+}
 
 export function splitLines(text: string): string[] {
   return text.split(LINE_BREAK).filter((line) => normalizeText(line).trim() !== '');
 }
 
-/** Normalizes the characters of `line` and removes markup. Answer blanks become column gaps. */
+/** Normalizes the characters of `line` and removes markup. Blanks and rules become column gaps. */
 export function cleanLine(line: string): string {
   return normalizeText(line)
     .replace(COMPATIBILITY_CHARACTERS, (character) => character.normalize('NFKC'))
+    .replace(/&nbsp;/g, ' ')
     .replace(HTML_BLOCK_TAG, '  ')
     .replace(HTML_INLINE_TAG, '')
     .replace(MARKDOWN_LINK, '$1')
@@ -27,5 +36,5 @@ export function cleanLine(line: string): string {
     .replace(QUOTED_ARRAY, '$1')
     .replace(MARKDOWN_BOLD, '')
     .replace(MARKDOWN_UNDERSCORES, '$1')
-    .replace(ANSWER_BLANK, '  ');
+    .replace(BLANK_OR_RULE, '  ');
 }

@@ -4,7 +4,7 @@ import {
   attachInlineDefinitions,
   attachNextLineDefinitions,
 } from './attachDefinitions';
-import { splitLines } from './cleanLine';
+import { joinMultilineFields, splitLines } from './cleanLine';
 import { collectRows } from './collectRows';
 import { parseLines, parseSharedList } from './parseLines';
 import { removeHeadings } from './removeHeadings';
@@ -37,10 +37,9 @@ export function parseWordList(text: string): ParsedWordList {
       `text.length is ${text.length}, which exceeds MAX_PASTE_LENGTH (${MAX_PASTE_LENGTH})`,
     );
   }
-  const sources = splitLines(text);
-  const sharedLines = parseSharedList(sources);
+  const sharedLines = parseSharedList(splitLines(text));
   if (sharedLines) return collectRows(sharedLines);
 
-  const lines = parseLines(sources);
+  const lines = parseLines(splitLines(joinMultilineFields(text)));
   return collectRows(CONTEXT_STEPS.reduce((result, applyStep) => applyStep(result), lines));
 }

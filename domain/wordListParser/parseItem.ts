@@ -12,6 +12,7 @@ import { PARTS_OF_SPEECH, SUFFIXES } from './vocabulary';
 const VARIANT_SPELLINGS = /^(\S+) or (\S+)$/i;
 const WORD_WITH_BRACKETS = /^([^\s()]+)( ?)\(([^()]+)\)$/;
 const BRACKETS_INSIDE_WORD = /^[^\s)]*\)\p{L}+$/u;
+const BRACKETED_PREFIX = /^\((?:un|re|dis|mis|pre|i[lmnr])\)(\p{L}+)$/u;
 const WORD_SUM = /^[a-z]+ \+ -?[a-z]+$/;
 /** Matches the phonics notations `-tion`, `un-`, `/sh/` and `a_e`. */
 const PHONICS_NOTATION = /^(?:[-–][a-z]{1,5}|[a-z]{1,5}[-–]|\/[^/]+\/.*|[aeiou][_-]e)$/i;
@@ -21,6 +22,12 @@ const WEB_ADDRESS = /:\/\/|^www\.|\w@\w+\.|\.(?:com|org|net|edu|uk|pdf)\b/i;
 /** Reads one list item with its annotations. Returns `undefined` if `item` is several words. */
 export function parseItem(item: string): Segment[] | undefined {
   const text = removeDecoration(item);
+  const stem = BRACKETED_PREFIX.exec(text)?.[1];
+  if (stem)
+    return [
+      { type: 'word', text: stem },
+      { type: 'word', text },
+    ];
   if (BRACKETS_INSIDE_WORD.test(text) || WORD_SUM.test(text)) return [{ type: 'word', text }];
   const suffixSegments = parseBracketedSuffix(text);
   if (suffixSegments) return suffixSegments;
@@ -81,6 +88,6 @@ function extractHints(text: string): Segment[] {
 }
 
 export function isPartOfSpeech(text: string): boolean {
-  const terms = extractTerms(text);
+  const terms = extractTerms(text).filter((term) => term !== 'or');
   return terms.length > 0 && terms.every((term) => PARTS_OF_SPEECH.has(term));
 }

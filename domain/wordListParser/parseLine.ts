@@ -12,12 +12,17 @@ const ENTRY_HEADING_PREFIX = /^#{2,6} (?=\d+\. \S+$|[a-z]+$)/;
 const STUDY_ROUTINE = /^look\W+(?:say\W+)?cover\W+write\W+check/i;
 const FOOTNOTE = /^[*†‡][^\s*,:]+ [^\s*:]+ [^*:]+$/;
 
+/** `cleanLine` turns the backticks of a code fence into apostrophes. */
+const CODE_FENCE = /^'''\w*$/;
+const CSV_DIRECTIVE = /^sep=.?$/;
+const NON_ENTRY_PATTERNS = [MARKDOWN_HEADING, STUDY_ROUTINE, FOOTNOTE, CODE_FENCE, CSV_DIRECTIVE];
+
 /** Parses the cleaned `line` without reference to any other line. */
 export function parseLine(line: string): Omit<ParsedLine, 'source'> {
   const text = line.trim().replace(ENTRY_HEADING_PREFIX, '');
   const hasMarker = hasListMarker(text);
   const cells = splitCells(text);
-  if (MARKDOWN_HEADING.test(text) || FOOTNOTE.test(text) || STUDY_ROUTINE.test(text)) {
+  if (NON_ENTRY_PATTERNS.some((pattern) => pattern.test(text))) {
     return { cells, segments: [{ type: 'label', text }], hasMarker };
   }
   return { cells, segments: parseCells(cells, hasMarker), hasMarker };

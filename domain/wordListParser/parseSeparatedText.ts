@@ -18,7 +18,7 @@ const SEPARATOR = /:(?!\/\/|\d)-?|--? |– | –(?![a-z]{1,5}\b)|—|=|[-–](?=
 const DEFINITION_START = /^(?:to|an?|the) \w/;
 const ANNOUNCEMENT = /\b(?:we will|we are|this (?:past )?week|your child|students will)\b/i;
 /** Unlike `Week 2`, these labels are followed by list words and never by a title. */
-const WORD_LABEL = /\b(?:words?|spellings|bonus|challenge)\b/i;
+const WORD_LABEL = /\b(?:words?|spellings|bonus|challenge)\b(?! (?:list|famil|study))/i;
 const SIGHT_WORD_ROW = /^[a-zI']{1,7}(?: [a-zI']{1,7}){4,40}$/;
 /** A definition can be a few synonyms; a longer series is a list. */
 export const MAX_SYNONYM_COUNT = 4;
@@ -36,8 +36,9 @@ export function parseSeparatedText(text: string, hasMarker: boolean): Segment[] 
 
   const entry = isLabel(head, match[0], tail, hasMarker)
     ? undefined
-    : parseEntry(head, tail, hasMarker);
-  return entry ?? parseLabeledList(head, tail) ?? [{ type: 'label', text }];
+    : parsePair(head, tail, hasMarker);
+  const type = classifyText(head) === 'prose' ? 'prose' : 'label';
+  return entry ?? parseLabeledList(head, tail) ?? [{ type, text }];
 }
 
 function isLabel(head: string, separator: string, tail: string, hasMarker: boolean): boolean {
@@ -67,13 +68,14 @@ function isWordRow(text: string, minWordCount: number): boolean {
   );
 }
 
-function parseEntry(head: string, tail: string, hasMarker: boolean): Segment[] | undefined {
+/** Reads `word - definition`, `hop - hopping`, `bake + ing = baking` or `do not - don't`. */
+function parsePair(head: string, tail: string, hasMarker: boolean): Segment[] | undefined {
   const headSegments = parseItem(head);
   const tailSegments = parseItem(tail);
   if (headSegments && tailSegments && isDerivedForm(tail, head)) {
     return [...headSegments, ...tailSegments];
   }
-  if (headSegments) return createDefinedWord(head, tail);
+  if (headSegments && !head.includes('+')) return createDefinedWord(head, tail);
   if (isCapitalized(head) && !hasMarker) return undefined;
 
   const isWordFormation = head.includes('+') || tail.includes("'");
@@ -92,12 +94,15 @@ function parseLabeledList(head: string, tail: string): Segment[] | undefined {
   const listIndex = maskBracketedText(tail).lastIndexOf(':') + 1;
   const label = `${head} ${tail.slice(0, listIndex)}`.trim();
   const listText = tail.slice(listIndex).trim();
+  if (ANNOUNCEMENT.test(listText)) return undefined;
   const segments = parseItemList(listText);
 
   const isMetadata = METADATA_WORDS.has(extractTerms(label).at(-1) ?? '');
   const isSeries = segments.filter(({ type }) => type === 'word').length > (isMetadata ? 3 : 1);
   const isRow = isWordRow(listText, isMetadata ? MIN_UNLABELED_ROW_LENGTH : MIN_LABELED_ROW_LENGTH);
   const isSightWordRow = hasTerm(label, LIST_LABEL_WORDS) && SIGHT_WORD_ROW.test(listText);
-  const isList = isSeries || isRow || isSightWordRow || (!isMetadata && WORD_LABEL.test(label));
+  const isCapitalizedPhrase = segments[0]?.type === 'phrase' && isCapitalized(listText);
+  const isList =
+    isSeries || isRow || isSightWordRow || (WORD_LABEL.test(label) && !isCapitalizedPhrase);
   return isList ? [{ type: 'label', text: label }, ...segments.flatMap(splitPhrase)] : undefined;
 }

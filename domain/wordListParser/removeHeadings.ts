@@ -1,10 +1,16 @@
 import { getWords } from './segments';
 import { hasTerm, isCapitalized, isGrapheme } from './tokens';
 import type { ParsedLine, Segment } from './types';
-import { CALENDAR_WORDS, SECTION_TITLE_WORDS } from './vocabulary';
+import {
+  CALENDAR_WORDS,
+  HEADING_WORDS,
+  INSTRUCTION_WORDS,
+  SECTION_TITLE_WORDS,
+} from './vocabulary';
 
 const MIN_LOWERCASE_RATIO = 0.5;
 const MIN_MARKER_RATIO = 0.7;
+const COLUMN_TITLE_VOCABULARIES = [HEADING_WORDS, CALENDAR_WORDS, INSTRUCTION_WORDS];
 const SIGN_OFF = /^(?:(?:many )?thanks|thank you|sincerely|(?:\w+ )?regards|best wishes),$/i;
 /** Matches the rule below a Markdown table header or an underlined title. */
 const UNDERLINE = /^[\s|:=-]+$/;
@@ -79,7 +85,9 @@ function isTitlePosition(
   if (getWords(line).length !== line.cells.length || line.segments[0]?.type !== 'word')
     return false;
   const followsWords = getWords(previousLine).length > 0;
-  if (line.cells.length > 1) return !followsWords;
+  if (line.cells.length > 1) {
+    return !followsWords && COLUMN_TITLE_VOCABULARIES.some((words) => hasTerm(line.source, words));
+  }
 
   const nextWordCount = getWords(nextLine).length;
   if (nextWordCount === 0) return !followsWords && !hasTerm(line.source, CALENDAR_WORDS);

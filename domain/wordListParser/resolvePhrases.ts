@@ -12,6 +12,8 @@ const MAX_TITLE_TOKEN_COUNT = 5;
 /** Fewer two-word lines are open compounds; this many are two flattened columns. */
 const MIN_TWO_COLUMN_ROW_COUNT = 4;
 const MIN_WRAPPED_LINE_LENGTH = 60;
+/** Matches `Red Group make take come`. */
+const TITLED_ROW = /^((?:[^a-z ]\S* ){2,6})([a-z].*)$/;
 
 type PhraseContext = {
   /** Whether spaces separate most words of the paste. */
@@ -59,7 +61,8 @@ function resolveSegment(segment: Segment, context: PhraseContext): Segment[] {
   if (segment.type !== 'phrase') return [segment];
   if (countTerms(segment.text, CALENDAR_WORDS) === countTokens(segment))
     return splitPhrase(segment);
-  const isTitleCase = isCapitalized(segment.text) && context.hasLowercaseEntry;
+  const isTitleCase =
+    (isCapitalized(segment.text) && context.hasLowercaseEntry) || TITLED_ROW.test(segment.text);
   return isTitleCase ? resolveTitle(segment, context) : resolvePlainPhrase(segment, context);
 }
 
@@ -69,6 +72,9 @@ function resolveTitle(phrase: Segment, context: PhraseContext): Segment[] {
   const hasLowercaseToken = !splitTokens(phrase.text).every(isCapitalized);
   const isInGrid = context.isSpaceSeparated && (context.followsRow || phrase.text.startsWith('I '));
   const isLongRow = tokenCount > MAX_TITLE_TOKEN_COUNT && !hasTerm(phrase.text, CONNECTIVES);
+  const [, title, row] = TITLED_ROW.exec(phrase.text) ?? [];
+  if (isLongRow && title && row)
+    return [{ type: 'label', text: title.trim() }, ...splitPhrase({ ...phrase, text: row })];
   if ((isInGrid && hasLowercaseToken) || isLongRow) return splitPhrase(phrase);
   const isEntry = context.followsWords && tokenCount <= MAX_COMPOUND_TOKEN_COUNT;
   return [{ ...phrase, type: isEntry ? 'word' : 'label' }];

@@ -48,7 +48,8 @@ export function removeDecoration(text: string): string {
   return isSingleQuoted ? trim(word.slice(1, -1), DECORATION_CHARACTERS) : word;
 }
 
-export const BRACKETED_TEXT = /\([^()]*\)|\[[^[\]]*\]/g;
+/** Matches square brackets, and round brackets with up to one nested pair. */
+export const BRACKETED_TEXT = /\([^()]*(?:\([^()]*\)[^()]*)?\)|\[[^[\]]*\]/g;
 
 export function removeBracketedText(text: string): string {
   return splitTokens(text.replace(BRACKETED_TEXT, ' ')).join(' ');

@@ -35,6 +35,7 @@ export const METADATA_WORDS = createWordSet(`
   reminders directions instructions tip hint objective definition meaning sentence example origin
   pronunciation synonym synonyms antonym antonyms source page email phone math maths reading
   writing grammar science phonics story phoneme phonemes grapheme graphemes author category
+  religion ela
 `);
 
 /** Words that are a heading on their own when capitalized in a lowercase list. */
