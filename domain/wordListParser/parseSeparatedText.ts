@@ -94,15 +94,14 @@ function parseLabeledList(head: string, tail: string): Segment[] | undefined {
   const listIndex = maskBracketedText(tail).lastIndexOf(':') + 1;
   const label = `${head} ${tail.slice(0, listIndex)}`.trim();
   const listText = tail.slice(listIndex).trim();
-  if (ANNOUNCEMENT.test(listText)) return undefined;
   const segments = parseItemList(listText);
 
   const isMetadata = METADATA_WORDS.has(extractTerms(label).at(-1) ?? '');
   const isSeries = segments.filter(({ type }) => type === 'word').length > (isMetadata ? 3 : 1);
   const isRow = isWordRow(listText, isMetadata ? MIN_UNLABELED_ROW_LENGTH : MIN_LABELED_ROW_LENGTH);
   const isSightWordRow = hasTerm(label, LIST_LABEL_WORDS) && SIGHT_WORD_ROW.test(listText);
-  const isCapitalizedPhrase = segments[0]?.type === 'phrase' && isCapitalized(listText);
-  const isList =
-    isSeries || isRow || isSightWordRow || (WORD_LABEL.test(label) && !isCapitalizedPhrase);
+  const isRemark =
+    segments[0]?.type === 'phrase' && (isCapitalized(listText) || ANNOUNCEMENT.test(listText));
+  const isList = isSeries || isRow || isSightWordRow || (WORD_LABEL.test(label) && !isRemark);
   return isList ? [{ type: 'label', text: label }, ...segments.flatMap(splitPhrase)] : undefined;
 }

@@ -1,5 +1,7 @@
+import takeWhile from 'lodash/takeWhile';
+
 import { getWords } from './segments';
-import { hasTerm, isCapitalized, isGrapheme } from './tokens';
+import { countTerms, hasTerm, isCapitalized, isGrapheme } from './tokens';
 import type { ParsedLine, Segment } from './types';
 import {
   CALENDAR_WORDS,
@@ -10,7 +12,7 @@ import {
 
 const MIN_LOWERCASE_RATIO = 0.5;
 const MIN_MARKER_RATIO = 0.7;
-const COLUMN_TITLE_VOCABULARIES = [HEADING_WORDS, CALENDAR_WORDS, INSTRUCTION_WORDS];
+const COLUMN_TITLE_WORDS = new Set([...HEADING_WORDS, ...CALENDAR_WORDS, ...INSTRUCTION_WORDS]);
 const SIGN_OFF = /^(?:(?:many )?thanks|thank you|sincerely|(?:\w+ )?regards|best wishes),$/i;
 /** Matches the rule below a Markdown table header or an underlined title. */
 const UNDERLINE = /^[\s|:=-]+$/;
@@ -44,11 +46,8 @@ export function removeHeadings(lines: ParsedLine[]): ParsedLine[] {
     if (isCapitalizedLine && isTitlePosition(line, previousLine, nextLine)) {
       return convertToLabels(line, words);
     }
-    const cells = new Set(line.cells);
-    return convertToLabels(
-      line,
-      words.filter((word) => cells.has(word.text) && isSectionTitle(word)),
-    );
+    const isSeries = /[,;]/.test(line.source) && words.length > 1;
+    return isSeries ? line : convertToLabels(line, takeWhile(words, isSectionTitle));
   });
 }
 
@@ -86,7 +85,7 @@ function isTitlePosition(
     return false;
   const followsWords = getWords(previousLine).length > 0;
   if (line.cells.length > 1) {
-    return !followsWords && COLUMN_TITLE_VOCABULARIES.some((words) => hasTerm(line.source, words));
+    return !followsWords && countTerms(line.source, COLUMN_TITLE_WORDS) * 2 >= line.cells.length;
   }
 
   const nextWordCount = getWords(nextLine).length;

@@ -81,6 +81,7 @@ function resolveTitle(phrase: Segment, context: PhraseContext): Segment[] {
 }
 
 function resolvePlainPhrase(phrase: Segment, context: PhraseContext): Segment[] {
+  if (context.isInParagraph && phrase.text.endsWith('.')) return [{ ...phrase, type: 'prose' }];
   const isGridRow = context.isSpaceSeparated || context.isBesideRow;
   if (!isRowLength(phrase)) {
     return isGridRow && !context.isDelimited ? splitPhrase(phrase) : [{ ...phrase, type: 'word' }];

@@ -14,8 +14,9 @@ export function hasLetter(text: string): boolean {
   return /\p{L}/u.test(text);
 }
 
+/** Tests the first character of `text` after any quotes or emphasis marks. */
 export function isCapitalized(text: string): boolean {
-  const initial = text.charAt(0);
+  const initial = /[^\s*~"“'(]/.exec(text)?.[0] ?? '';
   return initial !== initial.toLowerCase();
 }
 
