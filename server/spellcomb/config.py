@@ -7,7 +7,8 @@ from typing import Any
 from sqlalchemy import URL, make_url
 
 SERVER_DIRECTORY = Path(__file__).resolve().parent.parent
-MAX_BODY_BYTES = 1024
+# Fits the longest word fully escaped, and keeps JSON nesting below the recursion limit.
+MAX_BODY_BYTES = 512
 DATABASE_CONNECT_TIMEOUT_SECONDS = 3
 
 
@@ -22,7 +23,7 @@ def load_config(environment: Mapping[str, str]) -> dict[str, Any]:
             "isolation_level": "AUTOCOMMIT",
             # Parameters are words, which must not appear in exception messages.
             "hide_parameters": True,
-            "pool_pre_ping": True,
+            "pool_recycle": 300,
             "connect_args": {"connect_timeout": DATABASE_CONNECT_TIMEOUT_SECONDS},
         },
         "MAX_CONTENT_LENGTH": MAX_BODY_BYTES,

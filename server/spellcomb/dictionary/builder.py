@@ -27,7 +27,7 @@ def build_entries(sources: DictionarySources) -> dict[str, str]:
     lexemes = list(_merge_lexemes(wordnet, content_filter, curated_definitions, inflection_senses))
 
     definitions = _select_definitions(lexemes, Inflector(wordnet.exceptions, set(cmudict.words())))
-    definitions |= derive_definitions(lexemes, wordnet.index, definitions)
+    definitions |= derive_definitions(lexemes, wordnet, definitions)
     allowed_definitions = {
         word: definition
         for word, definition in definitions.items()
@@ -47,7 +47,7 @@ def _merge_lexemes(
     for lemma, lexemes in collect_lexemes(wordnet, content_filter).items():
         senses = {}
         if definition := curated_definitions.get(lemma):
-            is_inflected = lemma in irregular_forms
+            is_inflected = lemma in irregular_forms or lemma.endswith("ed")
             senses = classify_senses(lemma, definition, lexemes, is_inflected=is_inflected)
         for lexeme in lexemes:
             part_of_speech = lexeme.part_of_speech

@@ -49,7 +49,7 @@ def _build_lexemes(
     is_allowed = content_filter.is_word_allowed(lemma)
     lexemes = []
     for part_of_speech in PartOfSpeech:
-        group = [synset for synset in senses if synset.id[0] == part_of_speech]
+        group = [synset for synset in senses if synset.part_of_speech == part_of_speech]
         if group:
             frequency = sum(_get_tag_count(lemma, synset) for synset in group)
             definitions = _extract_definitions(group, content_filter) if is_allowed else []

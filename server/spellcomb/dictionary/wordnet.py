@@ -20,6 +20,7 @@ class PartOfSpeech(StrEnum):
 
 SynsetId = tuple[PartOfSpeech, str]
 
+DERIVATION_POINTERS = ("+", "\\")
 HYPERNYM_POINTER = "@"
 INSTANCE_POINTER = "@i"
 TOPIC_POINTER = ";c"
@@ -45,6 +46,10 @@ class Synset:
     pointers: list[tuple[str, SynsetId]]
     gloss: str
     """The definition, without its example sentences."""
+
+    @property
+    def part_of_speech(self) -> PartOfSpeech:
+        return self.id[0]
 
     def get_targets(self, *symbols: str) -> list[SynsetId]:
         return [target for symbol, target in self.pointers if symbol in symbols]
