@@ -1,7 +1,7 @@
 import { countRepeatedFunctionWords } from './classifyText';
 import { isPartOfSpeech } from './parseItem';
 import { MAX_SYNONYM_COUNT } from './parseSeparatedText';
-import { createDefinedWord, getWords, isLabelLine } from './segments';
+import { createDefinedWord, getWords, hasDefinition, isLabelLine } from './segments';
 import { hasTerm, isCapitalized, isValidWord } from './tokens';
 import type { ParsedLine, Segment } from './types';
 import { FUNCTION_WORDS, HEADING_WORDS } from './vocabulary';
@@ -138,10 +138,6 @@ function splitEntries(
 
 function defineLine(line: ParsedLine, item = '', definition = ''): ParsedLine {
   return { ...line, segments: createDefinedWord(item, definition) ?? line.segments };
-}
-
-function hasDefinition(line: ParsedLine): boolean {
-  return line.segments.some(({ definition }) => definition);
 }
 
 function getText(line: ParsedLine): string {

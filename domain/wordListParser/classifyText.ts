@@ -7,6 +7,7 @@ import {
   removeBracketedText,
   removeDecoration,
   splitTokens,
+  VARIANT_SPELLING,
 } from './tokens';
 import type { SegmentType } from './types';
 import { CONNECTIVES, FUNCTION_WORDS, HEADING_WORDS, INSTRUCTION_WORDS } from './vocabulary';
@@ -26,7 +27,9 @@ const MIN_HEADING_TOKEN_RATIO = 0.25;
 
 /** Classifies `text` of several tokens by its punctuation, capitals and vocabulary. */
 export function classifyText(text: string): Exclude<SegmentType, 'word'> {
-  const plainText = removeBracketedText(text).replace(ABBREVIATED_TITLE, '$1');
+  const plainText = removeBracketedText(text)
+    .replace(ABBREVIATED_TITLE, '$1')
+    .replace(VARIANT_SPELLING, '');
   if (isProse(plainText)) return 'prose';
   return isHeading(plainText) ? 'label' : 'phrase';
 }

@@ -1,5 +1,5 @@
-import pasteCases from '../../test/fixtures/paste.json';
 import { parseWordList } from './index';
+import pasteCases from '../../test/fixtures/paste.json';
 
 describe('parseWordList', () => {
   it.each(pasteCases)('reads $description', (pasteCase) => {

@@ -1,5 +1,6 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import times from 'lodash/times';
+import upperFirst from 'lodash/upperFirst';
 
 import {
   MAX_LIST_WORD_COUNT,
@@ -8,6 +9,7 @@ import {
   validateWord,
 } from '../wordValidation';
 import { parseWordList } from './index';
+import { CALENDAR_WORDS, FUNCTION_WORDS, HEADING_WORDS, INSTRUCTION_WORDS } from './vocabulary';
 
 function createWords(count: number): string[] {
   return times(count, (index) =>
@@ -29,6 +31,24 @@ describe('duplicates', () => {
       { text: 'constructor' },
       { text: 'valueOf' },
     ]);
+  });
+});
+
+describe('plain lists', () => {
+  const vocabulary = [
+    ...new Set([...HEADING_WORDS, ...FUNCTION_WORDS, ...INSTRUCTION_WORDS, ...CALENDAR_WORDS]),
+  ];
+  const wordList = fc
+    .shuffledSubarray(vocabulary, { minLength: 1, maxLength: 12 })
+    .map(([firstWord, ...otherWords]) => [upperFirst(firstWord), ...otherWords]);
+
+  it.each(['\n', '\n\n', ', ', ','])('keeps every word separated by %j', (separator) => {
+    fc.assert(
+      fc.property(wordList, (words) => {
+        expect(parseWordList(words.join(separator)).rows).toEqual(words.map((text) => ({ text })));
+      }),
+      { seed: 1, numRuns: 300 },
+    );
   });
 });
 

@@ -4,26 +4,25 @@ import {
   attachInlineDefinitions,
   attachNextLineDefinitions,
 } from './attachDefinitions';
-import { joinMultilineFields, splitLines } from './cleanLine';
+import { joinWrappedEntries, splitLines } from './cleanLine';
 import { collectRows } from './collectRows';
-import { parseLines, parseSharedList } from './parseLines';
+import { parseLines } from './parseLines';
+import { parsePlainList, parseSharedList } from './parseVerbatimList';
 import { removeHeadings } from './removeHeadings';
 import { resolvePhrases } from './resolvePhrases';
 import { restoreGridRows } from './restoreGridRows';
+import { splitTypedRows } from './splitTypedRows';
 import type { ParsedWordList } from './types';
 
 export { splitIntoWords } from './splitIntoWords';
 export type { ParsedRow, ParsedWordList } from './types';
 
-/** Steps that revise lines by the format of the whole paste, in the order that they run. */
-const CONTEXT_STEPS = [
+/** Steps that revise lines by the layout of the whole paste, in the order that they run. */
+const LAYOUT_STEPS = [
   attachColumnDefinitions,
   attachNextLineDefinitions,
   attachInlineDefinitions,
   restoreGridRows,
-  resolvePhrases,
-
-  removeHeadings,
 ];
 
 /**
@@ -37,9 +36,11 @@ export function parseWordList(text: string): ParsedWordList {
       `text.length is ${text.length}, which exceeds MAX_PASTE_LENGTH (${MAX_PASTE_LENGTH})`,
     );
   }
-  const sharedLines = parseSharedList(splitLines(text));
-  if (sharedLines) return collectRows(sharedLines);
+  const sources = splitLines(text);
+  const verbatimLines = parseSharedList(sources) ?? parsePlainList(sources);
+  if (verbatimLines) return collectRows(verbatimLines);
 
-  const lines = parseLines(splitLines(joinMultilineFields(text)));
-  return collectRows(CONTEXT_STEPS.reduce((result, applyStep) => applyStep(result), lines));
+  const lines = parseLines(splitLines(joinWrappedEntries(text)));
+  const revisedLines = LAYOUT_STEPS.reduce((result, applyStep) => applyStep(result), lines);
+  return collectRows(splitTypedRows(revisedLines) ?? removeHeadings(resolvePhrases(revisedLines)));
 }

@@ -5,11 +5,11 @@ import {
   isValidWord,
   removeBracketedText,
   removeDecoration,
+  splitTokens,
 } from './tokens';
 import type { Segment } from './types';
 import { PARTS_OF_SPEECH, SUFFIXES } from './vocabulary';
 
-const VARIANT_SPELLINGS = /^(\S+) or (\S+)$/i;
 const WORD_WITH_BRACKETS = /^([^\s()]+)( ?)\(([^()]+)\)$/;
 const BRACKETS_INSIDE_WORD = /^[^\s)]*\)\p{L}+$/u;
 const BRACKETED_PREFIX = /^\((?:un|re|dis|mis|pre|i[lmnr])\)(\p{L}+)$/u;
@@ -23,11 +23,7 @@ const WEB_ADDRESS = /:\/\/|^www\.|\w@\w+\.|\.(?:com|org|net|edu|uk|pdf)\b/i;
 export function parseItem(item: string): Segment[] | undefined {
   const text = removeDecoration(item);
   const stem = BRACKETED_PREFIX.exec(text)?.[1];
-  if (stem)
-    return [
-      { type: 'word', text: stem },
-      { type: 'word', text },
-    ];
+  if (stem) return createStemRows(stem, text);
   if (BRACKETS_INSIDE_WORD.test(text) || WORD_SUM.test(text)) return [{ type: 'word', text }];
   const suffixSegments = parseBracketedSuffix(text);
   if (suffixSegments) return suffixSegments;
@@ -38,7 +34,6 @@ export function parseItem(item: string): Segment[] | undefined {
   return segments && [...segments, ...extractHints(text)];
 }
 
-/** `hope(ing)` gives `hope` and a row to complete, because joining may change the spelling. */
 function parseBracketedSuffix(text: string): Segment[] | undefined {
   const [, stem = '', gap, suffixText = ''] = WORD_WITH_BRACKETS.exec(text) ?? [];
   const terms = extractTerms(suffixText);
@@ -47,23 +42,35 @@ function parseBracketedSuffix(text: string): Segment[] | undefined {
     suffixText.startsWith('-') ||
     (gap === '' && terms.length === 1) ||
     terms.every((term) => SUFFIXES.has(term));
-  if (!isSuffix) return undefined;
+  return isSuffix ? createStemRows(stem, text) : undefined;
+}
+
+/** `hope(ing)` gives `hope` and a row to complete, because joining may change the spelling. */
+function createStemRows(stem: string, text: string): Segment[] {
   return [
     { type: 'word', text: stem },
     { type: 'word', text },
   ];
 }
 
+/** `gray or grey` gives its first spelling, and `pear or lime` gives both words. */
 function parseVariantSpellings(text: string): Segment[] | undefined {
-  const [, firstVariant, secondVariant] = VARIANT_SPELLINGS.exec(text) ?? [];
-  if (!firstVariant || !secondVariant) return undefined;
-  if (!isValidWord(removeDecoration(firstVariant))) return undefined;
-  const isSameWord =
-    firstVariant[0] === secondVariant[0] || firstVariant.slice(-4) === secondVariant.slice(-4);
+  const [word = '', ...alternatives] = text.split(/ or /i).map(removeDecoration);
+  if (alternatives.length === 0 || !isValidWord(word)) return undefined;
+  // Study lists reserve the uppercase `OR` for variants.
+  const hasVariantMark = text.includes(' OR ') && word !== word.toUpperCase();
+  if (!alternatives.every((alternative) => splitTokens(alternative).length === 1)) return undefined;
   return [
-    { type: 'word', text: removeDecoration(firstVariant) },
-    { type: isSameWord ? 'label' : 'word', text: removeDecoration(secondVariant) },
+    { type: 'word', text: word },
+    ...alternatives.map((alternative): Segment => ({
+      type: hasVariantMark || isSimilarSpelling(word, alternative) ? 'label' : 'word',
+      text: alternative,
+    })),
   ];
+}
+
+function isSimilarSpelling(word: string, otherWord: string): boolean {
+  return word[0] === otherWord[0] || word.slice(-4) === otherWord.slice(-4);
 }
 
 function parseSlashedWords(text: string): Segment[] | undefined {

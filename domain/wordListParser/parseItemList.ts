@@ -6,7 +6,8 @@ import { FUNCTION_WORDS } from './vocabulary';
 
 const FINAL_CONJUNCTION = /^(?:(\S+) )?(?:and|&) (\S+)$/;
 /** Matches `Our words are planet`, the first item of a list that has no colon. */
-const INTRODUCTION = /^(.*\b(?:are|include|will be|such as|e\.g\.|[Ww]ords)) (\S+)$/;
+const INTRODUCTION =
+  /^(.*\b(?:are|include|will be|such as|e\.g\.|[Ww]ords|(?:Week|Unit|List) \d+)) (\S+)$/;
 /** Matches `page. jam`, where a full stop was typed for a comma. */
 const MISTYPED_COMMA = /^([a-z]+)\. ([a-z]+)$/;
 /** With fewer single words for each clause, the text is a sentence that has commas. */

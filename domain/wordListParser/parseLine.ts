@@ -10,12 +10,12 @@ const MARKDOWN_HEADING = /^#{1,6} /;
 /** Matches the `#` signs of a heading that is a list entry, as in `### 1. Rhythm`. */
 const ENTRY_HEADING_PREFIX = /^#{2,6} (?=\d+\. \S+$|[a-z]+$)/;
 const STUDY_ROUTINE = /^look\W+(?:say\W+)?cover\W+write\W+check/i;
-const FOOTNOTE = /^[*†‡][^\s*,:]+ [^\s*:]+ [^*:]+$/;
+/** Matches `*chiefly British`, but not a starred word with its variant or its definition. */
+const FOOTNOTE = /^[*†‡]{1,2}[^\s*,:]+ (?!OR |[-–] )[^*:]+$/;
 
 /** `cleanLine` turns the backticks of a code fence into apostrophes. */
 const CODE_FENCE = /^'''\w*$/;
-const CSV_DIRECTIVE = /^sep=.?$/;
-const NON_ENTRY_PATTERNS = [MARKDOWN_HEADING, STUDY_ROUTINE, FOOTNOTE, CODE_FENCE, CSV_DIRECTIVE];
+const NON_ENTRY_PATTERNS = [MARKDOWN_HEADING, STUDY_ROUTINE, FOOTNOTE, CODE_FENCE];
 
 /** Parses the cleaned `line` without reference to any other line. */
 export function parseLine(line: string): Omit<ParsedLine, 'source'> {

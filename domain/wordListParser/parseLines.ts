@@ -1,31 +1,23 @@
-import { isSharedTitleLine, parseSharedWordLine } from '../wordListText';
+import { isSharedTitleLine } from '../wordListText';
 import { cleanLine } from './cleanLine';
 import { parseLine } from './parseLine';
 import { parseTableHeader, parseTableRow, type TableHeader } from './parseTable';
-import type { ParsedLine, Segment } from './types';
+import { createLine } from './segments';
+import type { ParsedLine } from './types';
 
 const ATTACHED_DASH = /^\s*[-–](?=\p{L}[^,]*$)/u;
-
-/** Reads the text of `formatWordListText` verbatim. Returns `undefined` for any other text. */
-export function parseSharedList([title = '', ...sources]: string[]): ParsedLine[] | undefined {
-  if (!isSharedTitleLine(title.trim())) return undefined;
-  const lines = [createLine(title, [])];
-  for (const source of sources) {
-    const word = parseSharedWordLine(source.trim());
-    if (!word) return undefined;
-    lines.push(createLine(source, [{ type: 'word', ...word }]));
-  }
-  return lines;
-}
+const METADATA_FIELD = /^(?!words:)\w+:/;
 
 /** Parses each line on its own, or by the columns of the table header above it. */
 export function parseLines(sources: string[]): ParsedLine[] {
   const texts = separateDashBullets(sources.map(cleanLine));
+  const frontMatterLineCount = countFrontMatterLines(sources);
   let tableHeader: TableHeader | undefined;
 
   return sources.map((source, index) => {
     const text = texts[index] ?? '';
-    if (isSharedTitleLine(source.trim())) return createLine(source, []);
+    const isMetadata = index < frontMatterLineCount && METADATA_FIELD.test(source);
+    if (isMetadata || isSharedTitleLine(source.trim())) return createLine(source, []);
     const header = parseTableHeader(text, texts[index + 1] ?? '');
     if (header) {
       tableHeader = header;
@@ -38,8 +30,10 @@ export function parseLines(sources: string[]): ParsedLine[] {
   });
 }
 
-function createLine(source: string, segments: Segment[]): ParsedLine {
-  return { source, cells: [], segments, hasMarker: false };
+/** Counts the lines of the YAML block that starts a Markdown file, without its closing `---`. */
+function countFrontMatterLines(sources: string[]): number {
+  const isFence = (source = '') => source.trim() === '---';
+  return isFence(sources[0]) ? sources.slice(1).findIndex(isFence) + 1 : 0;
 }
 
 /** A dash that touches its word is a bullet on adjacent lines, and a suffix (`-ing`) elsewhere. */

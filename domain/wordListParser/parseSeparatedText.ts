@@ -14,12 +14,13 @@ import {
 import type { Segment } from './types';
 import { CALENDAR_WORDS, FUNCTION_WORDS, LIST_LABEL_WORDS, METADATA_WORDS } from './vocabulary';
 
-const SEPARATOR = /:(?!\/\/|\d)-?|--? |– | –(?![a-z]{1,5}\b)|—|=|[-–](?=(?:to|an?|the) )/;
+/** Matches a colon, a dash or `=`, except in a URL, a time or a pattern such as `-ai-`. */
+const SEPARATOR =
+  /:(?!\/\/|\d)-?|(?<! -[a-z]{1,5})--? |– | –(?![a-z]{1,5}\b)|—|=|[-–](?=(?:to|an?|the) )/;
 const DEFINITION_START = /^(?:to|an?|the) \w/;
 const ANNOUNCEMENT = /\b(?:we will|we are|this (?:past )?week|your child|students will)\b/i;
 /** Unlike `Week 2`, these labels are followed by list words and never by a title. */
 const WORD_LABEL = /\b(?:words?|spellings|bonus|challenge)\b(?! (?:list|famil|study))/i;
-const SIGHT_WORD_ROW = /^[a-zI']{1,7}(?: [a-zI']{1,7}){4,40}$/;
 /** A definition can be a few synonyms; a longer series is a list. */
 export const MAX_SYNONYM_COUNT = 4;
 const MIN_LABELED_ROW_LENGTH = 3;
@@ -99,9 +100,8 @@ function parseLabeledList(head: string, tail: string): Segment[] | undefined {
   const isMetadata = METADATA_WORDS.has(extractTerms(label).at(-1) ?? '');
   const isSeries = segments.filter(({ type }) => type === 'word').length > (isMetadata ? 3 : 1);
   const isRow = isWordRow(listText, isMetadata ? MIN_UNLABELED_ROW_LENGTH : MIN_LABELED_ROW_LENGTH);
-  const isSightWordRow = hasTerm(label, LIST_LABEL_WORDS) && SIGHT_WORD_ROW.test(listText);
   const isRemark =
     segments[0]?.type === 'phrase' && (isCapitalized(listText) || ANNOUNCEMENT.test(listText));
-  const isList = isSeries || isRow || isSightWordRow || (WORD_LABEL.test(label) && !isRemark);
+  const isList = isSeries || isRow || (WORD_LABEL.test(label) && !isRemark);
   return isList ? [{ type: 'label', text: label }, ...segments.flatMap(splitPhrase)] : undefined;
 }

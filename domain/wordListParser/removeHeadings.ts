@@ -1,6 +1,6 @@
 import takeWhile from 'lodash/takeWhile';
 
-import { getWords } from './segments';
+import { getWords, hasDefinition } from './segments';
 import { countTerms, hasTerm, isCapitalized, isGrapheme } from './tokens';
 import type { ParsedLine, Segment } from './types';
 import {
@@ -17,6 +17,8 @@ const SIGN_OFF = /^(?:(?:many )?thanks|thank you|sincerely|(?:\w+ )?regards|best
 /** Matches the rule below a Markdown table header or an underlined title. */
 const UNDERLINE = /^[\s|:=-]+$/;
 
+type LineContext = { line: ParsedLine; previousLine?: ParsedLine; nextLine?: ParsedLine };
+
 /** Turns the words that are titles, column headers or spelling patterns into labels. */
 export function removeHeadings(lines: ParsedLine[]): ParsedLine[] {
   const wordLines = lines.filter((line) => getWords(line).length > 0);
@@ -25,34 +27,32 @@ export function removeHeadings(lines: ParsedLine[]): ParsedLine[] {
   const isMarkedList =
     wordLines.filter(({ hasMarker }) => hasMarker).length >= wordLines.length * MIN_MARKER_RATIO;
 
-  return lines.map((line, index) => {
-    const words = getWords(line);
-    const previousLine = lines[index - 1];
-    const nextLine = lines[index + 1];
-    // A flattened PDF can put each item number on a line of its own.
-    const hasMarker =
-      line.hasMarker || (previousLine?.hasMarker && previousLine.segments.length === 0);
-    if (hasMarker) return line;
+  const areCapitalsDistinctive = isLowercaseList || isMarkedList;
 
-    if (isPatternHeading(line, previousLine)) return convertToLabels(line, words);
-    if (isRowPattern(words)) return convertToLabels(line, words.slice(0, 1));
-    const isCapitalizedLine = words.every((word) => isCapitalized(word.text) && !word.definition);
-    if (isCapitalizedLine && isUnderline(nextLine) && getWords(previousLine).length === 0) {
-      return convertToLabels(line, words);
-    }
-    if (!isLowercaseList && !isMarkedList) return line;
-    if (isCapitalizedLine && [line, previousLine].some(isSignOff))
-      return convertToLabels(line, words);
-    if (isCapitalizedLine && isTitlePosition(line, previousLine, nextLine)) {
-      return convertToLabels(line, words);
-    }
-    const isSeries = /[,;]/.test(line.source) && words.length > 1;
-    return isSeries ? line : convertToLabels(line, takeWhile(words, isSectionTitle));
+  return lines.map((line, index) => {
+    const context = { line, previousLine: lines[index - 1], nextLine: lines[index + 1] };
+    return convertToLabels(line, findHeadingWords(context, areCapitalsDistinctive));
   });
 }
 
+function findHeadingWords(context: LineContext, areCapitalsDistinctive: boolean): Segment[] {
+  const words = getWords(context.line);
+  if (isMarkedEntry(context)) return [];
+  if (isPatternHeading(context) || isUnderlinedTitle(context)) return words;
+  if (isRowPattern(words)) return words.slice(0, 1);
+  if (!areCapitalsDistinctive) return [];
+  if (isSignOff(context) || isSeparateTitle(context) || isIsolatedField(context)) return words;
+  const isSeries = /[,;]/.test(context.line.source) && words.length > 1;
+  return isSeries ? [] : takeWhile(words, isSectionTitle);
+}
+
+/** A flattened PDF can put each item number on a line of its own. */
+function isMarkedEntry({ line, previousLine }: LineContext): boolean {
+  return line.hasMarker || (previousLine?.hasMarker === true && previousLine.segments.length === 0);
+}
+
 /** Matches `ou, oi` or `sh, ch` on or below a heading. */
-function isPatternHeading(line: ParsedLine, previousLine: ParsedLine | undefined): boolean {
+function isPatternHeading({ line, previousLine }: LineContext): boolean {
   const words = getWords(line);
   const hasLabel = words.length < line.segments.length;
   const followsHeading = previousLine !== undefined && getWords(previousLine).length === 0;
@@ -71,18 +71,24 @@ function isRowPattern([pattern, word]: Segment[]): boolean {
   );
 }
 
-function isSignOff(line: ParsedLine | undefined): boolean {
-  return line !== undefined && SIGN_OFF.test(line.source.trim());
+function isSignOff({ line, previousLine }: LineContext): boolean {
+  const sources = [line.source, previousLine?.source ?? ''];
+  return isCapitalizedLine(line) && sources.some((source) => SIGN_OFF.test(source.trim()));
+}
+
+/** Matches `Genre: Fiction`, which would be a glossary entry beside another definition. */
+function isIsolatedField({ line, previousLine, nextLine }: LineContext): boolean {
+  const isField = getWords(line).every(
+    ({ text, definition }) => definition && isCapitalized(text) && line.source.includes(`${text}:`),
+  );
+  return isField && !hasDefinition(previousLine) && !hasDefinition(nextLine);
 }
 
 /** A title is apart from the words, or above a line whose layout differs from its own. */
-function isTitlePosition(
-  line: ParsedLine,
-  previousLine: ParsedLine | undefined,
-  nextLine: ParsedLine | undefined,
-): boolean {
-  if (getWords(line).length !== line.cells.length || line.segments[0]?.type !== 'word')
-    return false;
+function isSeparateTitle({ line, previousLine, nextLine }: LineContext): boolean {
+  const hasWordPerCell =
+    getWords(line).length === line.cells.length && line.segments[0]?.type === 'word';
+  if (!hasWordPerCell || !isCapitalizedLine(line)) return false;
   const followsWords = getWords(previousLine).length > 0;
   if (line.cells.length > 1) {
     return !followsWords && countTerms(line.source, COLUMN_TITLE_WORDS) * 2 >= line.cells.length;
@@ -97,8 +103,14 @@ function isSectionTitle({ text, definition }: Segment): boolean {
   return !definition && isCapitalized(text) && hasTerm(text, SECTION_TITLE_WORDS);
 }
 
-function isUnderline(line: ParsedLine | undefined): boolean {
-  return line !== undefined && UNDERLINE.test(line.source) && /--|==/.test(line.source);
+function isUnderlinedTitle({ line, previousLine, nextLine }: LineContext): boolean {
+  const nextSource = nextLine?.source ?? '';
+  const isUnderlined = UNDERLINE.test(nextSource) && /--|==/.test(nextSource);
+  return isUnderlined && isCapitalizedLine(line) && getWords(previousLine).length === 0;
+}
+
+function isCapitalizedLine(line: ParsedLine): boolean {
+  return getWords(line).every(({ text, definition }) => isCapitalized(text) && !definition);
 }
 
 function hasLowercaseWord(line: ParsedLine): boolean {

@@ -7,7 +7,8 @@ const COLUMN_GAP = /[\t|│]| {2,}/;
  * Matches shapes, check boxes, emoji and the private-use bullets of word processors. A dot between
  * letters divides syllables, so it is not a bullet.
  */
-const BULLET = /\B[•·∙]|[•·∙]\B|[‣⁃\u25a0-\u27bf\u2b00-\u2bff\ue000-\uf8ff\u{1f300}-\u{1faff}]/gu;
+const BULLET =
+  /\B[•·∙]|[•·∙]\B|\u20e3|[‣⁃\u2300-\u23ff\u25a0-\u27bf\u2b00-\u2bff\ue000-\uf8ff\u{1f000}-\u{1faff}]/gu;
 /** Matches `- `, `[x] `, `a) ` and `iv. ` at the start of a cell. */
 const LEADING_MARKER = /^(?:[-–—*+o]\s|\[[ xX]?\]\s?|\(?(?:[a-zA-Z]|[ivx]{2,5})[.)](?:\s|$)){1,3}/;
 /** Matches `1.`, `2)`, `(3)`, `#4`, `5 -` and `6 ` at the start of a cell. */

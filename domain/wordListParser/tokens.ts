@@ -49,6 +49,9 @@ export function removeDecoration(text: string): string {
   return isSingleQuoted ? trim(word.slice(1, -1), DECORATION_CHARACTERS) : word;
 }
 
+/** Matches ` OR grey` in `gray OR grey`, but not the word `OR` in an uppercase list. */
+export const VARIANT_SPELLING = / OR \*?\S[^\sA-Z]+/g;
+
 /** Matches square brackets, and round brackets with up to one nested pair. */
 export const BRACKETED_TEXT = /\([^()]*(?:\([^()]*\)[^()]*)?\)|\[[^[\]]*\]/g;
 

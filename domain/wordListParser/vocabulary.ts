@@ -46,6 +46,7 @@ export const SECTION_TITLE_WORDS: ReadonlySet<string> = new Set([
     vowels consonant consonants blends digraphs prefix prefixes suffix suffixes homophones plurals
     contractions syllable syllables endings nouns verbs adjectives adverbs newsletter kindergarten
     worksheet worksheets activities sentence sentences definition definitions advertisement
+    pre-primer primer easy medium hard beginner intermediate advanced
   `),
 ]);
 
