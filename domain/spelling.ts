@@ -22,3 +22,10 @@ export function normalizeSpelling(text: string): string {
 export function removeAccents(text: string): string {
   return text.normalize('NFD').replace(COMBINING_MARKS, '');
 }
+
+const CHARACTER_NAMES: Record<string, string> = { "'": 'apostrophe', '-': 'hyphen', ' ': 'space' };
+
+/** Returns the spoken name of a punctuation `character`. A letter is its own name. */
+export function getCharacterName(character: string): string {
+  return CHARACTER_NAMES[character] ?? character;
+}

@@ -55,7 +55,3 @@ export function markLetterNameWords(tokens: Token[], spelling: string): Token[] 
 function convertToWord(token: Token): Token {
   return { ...token, type: 'word', letters: '' };
 }
-
-function countLetter(text: string, letter: string): number {
-  return [...text].filter((character) => character === letter).length;
-}
