@@ -1,0 +1,3 @@
+import type { LocalTime } from '@/domain/calendar';
+
+export type Clock = { getLocalTime(): LocalTime };
