@@ -1,0 +1,85 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useNarrator } from '@/components/audio/NarratorProvider';
+import { findHint, listPromptSounds, type SpokenText } from '@/components/audio/sounds';
+import { Row } from '@/components/ui/Flex';
+import { Picture } from '@/components/ui/Picture';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { useLayoutMetrics } from '@/components/ui/useLayoutMetrics';
+import type { PictureName } from '@/constants/pictures';
+import { colors, layout, radii, spacing } from '@/constants/tokens';
+import type { Prompt } from '@/domain/prompt';
+import { maskWord } from '@/domain/wordMask';
+
+export function HintButtons({ prompt }: { prompt: Prompt }) {
+  const narrator = useNarrator();
+  const [hintText, setHintText] = useState<string>();
+  const definition = findHint(prompt, 'definition');
+  const sentence = findHint(prompt, 'sentence');
+
+  function showHint(hint: SpokenText): void {
+    setHintText(maskWord(hint.text, prompt.text));
+    narrator.play([hint.sound]);
+  }
+
+  return (
+    <>
+      <Row gap={6}>
+        <HintButton
+          label="Slowly"
+          picture="turtle"
+          onPress={() => narrator.play(listPromptSounds(prompt, true))}
+        />
+        {definition && (
+          <HintButton label="Meaning" picture="openBook" onPress={() => showHint(definition)} />
+        )}
+        {sentence && (
+          <HintButton label="Sentence" picture="speechBubble" onPress={() => showHint(sentence)} />
+        )}
+      </Row>
+      {hintText !== undefined && (
+        <Text variant="caption" color={colors.textMuted} isCentered>
+          {hintText}
+        </Text>
+      )}
+    </>
+  );
+}
+
+function HintButton({
+  label,
+  picture,
+  onPress,
+}: {
+  label: string;
+  picture: PictureName;
+  onPress: () => void;
+}) {
+  const { isShort } = useLayoutMetrics();
+  return (
+    <Touchable
+      label={label}
+      onPress={onPress}
+      style={[styles.button, !isShort && styles.tallButton]}
+    >
+      <Picture name={picture} size={isShort ? 20 : 30} />
+      <Text variant={isShort ? 'tab' : 'label'} maxFontSizeMultiplier={1.3}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    minHeight: layout.touchTarget,
+    borderRadius: radii.field,
+    backgroundColor: colors.page,
+  },
+  tallButton: { paddingVertical: spacing.sm },
+});

@@ -1,0 +1,75 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Hexagon, HEXAGON_ASPECT_RATIO } from '@/components/ui/Hexagon';
+import { Touchable } from '@/components/ui/Touchable';
+import { useLayoutMetrics } from '@/components/ui/useLayoutMetrics';
+import { getCharacterName } from '@/domain/spelling';
+
+import { LetterHexagon } from '../LetterHexagon';
+
+const MAX_LARGE_TILE_COUNT = 14;
+const LARGE_TILE = { width: 62, gap: 9 };
+const SMALL_TILE = { width: 48, gap: 7 };
+const ROW_PITCH_RATIO = 0.93;
+
+type TileBankProps = {
+  tiles: string[];
+  placedIndexes: number[];
+  onTilePress: (index: number) => void;
+};
+
+/** Rows alternate between `columnCount` cells and one fewer, which are offset by half a cell. */
+function getHoneycombCell(index: number, columnCount: number): { row: number; column: number } {
+  const rowPairSize = 2 * columnCount - 1;
+  const row = 2 * Math.floor(index / rowPairSize);
+  const column = index % rowPairSize;
+  return column < columnCount
+    ? { row, column }
+    : { row: row + 1, column: column - columnCount + 0.5 };
+}
+
+export function TileBank({ tiles, placedIndexes, onTilePress }: TileBankProps) {
+  const { contentWidth, isShort } = useLayoutMetrics();
+  const { width, gap } = isShort || tiles.length > MAX_LARGE_TILE_COUNT ? SMALL_TILE : LARGE_TILE;
+  const columnPitch = width + gap;
+  const rowPitch = columnPitch * ROW_PITCH_RATIO;
+  const columnCount = Math.min(
+    Math.floor((contentWidth + gap) / columnPitch),
+    Math.ceil((tiles.length + 1) / 2),
+  );
+  const size = {
+    width: columnCount * columnPitch - gap,
+    height:
+      getHoneycombCell(tiles.length - 1, columnCount).row * rowPitch + width * HEXAGON_ASPECT_RATIO,
+  };
+
+  return (
+    <View style={[styles.bank, size]}>
+      {tiles.map((letter, index) => {
+        const { row, column } = getHoneycombCell(index, columnCount);
+        return (
+          <View
+            key={index}
+            style={[styles.cell, { left: column * columnPitch, top: row * rowPitch }]}
+          >
+            {placedIndexes.includes(index) ? (
+              <Hexagon width={width} />
+            ) : (
+              <Touchable
+                label={`Tile ${getCharacterName(letter)}`}
+                onPress={() => onTilePress(index)}
+              >
+                <LetterHexagon letter={letter} width={width} />
+              </Touchable>
+            )}
+          </View>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bank: { alignSelf: 'center', marginVertical: 'auto' },
+  cell: { position: 'absolute' },
+});
