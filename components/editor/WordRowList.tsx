@@ -1,0 +1,66 @@
+import noop from 'lodash/noop';
+import { useCallback, useRef, type ReactElement } from 'react';
+import { FlatList } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { screenStyles } from '@/components/ui/Screen';
+import type { RowError } from '@/domain/rowValidation';
+
+import { draftActions, type DraftRow } from './listDraft';
+import { WordRow, type WordRowHandlers } from './WordRow';
+
+type WordRowListProps = WordRowHandlers & {
+  rows: DraftRow[];
+  errors: (RowError | undefined)[];
+  /** Scrolls above the rows. */
+  children: ReactElement;
+};
+
+export function WordRowList({ rows, errors, children, ...handlers }: WordRowListProps) {
+  const listRef = useRef<FlatList<DraftRow>>(null);
+  const focusedRowId = useRef<number>(undefined);
+
+  const trackFocus = useCallback((rowId: number | undefined) => {
+    focusedRowId.current = rowId;
+  }, []);
+
+  /** The list shrinks when the keyboard opens, which could hide the row being edited. */
+  function revealFocusedRow(): void {
+    const index = rows.findIndex(({ id }) => id === focusedRowId.current);
+    if (index !== -1) listRef.current?.scrollToIndex({ index, viewPosition: 0.5 });
+  }
+
+  return (
+    <FlatList
+      ref={listRef}
+      data={rows}
+      keyExtractor={({ id }) => String(id)}
+      renderItem={({ item, index }) => (
+        <WordRow
+          row={item}
+          number={index + 1}
+          error={errors[index]}
+          onFocusChange={trackFocus}
+          {...handlers}
+        />
+      )}
+      ListHeaderComponent={children}
+      ListFooterComponent={
+        <Button
+          label="Add a word"
+          icon="plus"
+          variant="soft"
+          isSmall
+          onPress={() => handlers.dispatchDraft(draftActions.rowAdded())}
+        />
+      }
+      onLayout={revealFocusedRow}
+      onScrollToIndexFailed={noop}
+      // Clipping a focused text field closes the keyboard on Android.
+      removeClippedSubviews={false}
+      windowSize={7}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={screenStyles.content}
+    />
+  );
+}
