@@ -1,5 +1,6 @@
-import { createFakeBilling } from '@/dev/fakes/fakeBilling';
 import { STORE_TIMEOUT_MS } from '@/services/billing/types';
+
+import { createFakeBilling } from '@/dev/fakes/fakeBilling';
 
 jest.useFakeTimers();
 

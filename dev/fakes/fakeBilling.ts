@@ -1,5 +1,3 @@
-import dayjs from 'dayjs';
-
 import { PAID_PLANS, type Entitlement, type PaidPlan, type Plan } from '@/domain/entitlement';
 import {
   STORE_TIMEOUT_MS,
@@ -7,6 +5,7 @@ import {
   type PurchaseResult,
   type VerificationResult,
 } from '@/services/billing/types';
+import dayjs from 'dayjs';
 
 /** `unavailable` fails every request at once; `hanging` fails it after `STORE_TIMEOUT_MS`. */
 export type FakeStoreState = 'available' | 'unavailable' | 'hanging';

@@ -1,7 +1,6 @@
-import dayjs from 'dayjs';
-
 import { parseReminderTime, REMINDER_CONTENT } from '@/services/reminder/reminderNotification';
 import type { ReminderPermissionStatus, ReminderService } from '@/services/reminder/types';
+import dayjs from 'dayjs';
 
 export type FakeNotification = { deliveredAt: Date; title: string; body: string };
 export type FakeReminderCall =

@@ -1,5 +1,6 @@
-import { createFakeSpeechRecognition } from '@/dev/fakes/fakeSpeechRecognition';
 import type { SpeechRecognitionEvent } from '@/services/speechRecognition/types';
+
+import { createFakeSpeechRecognition } from '@/dev/fakes/fakeSpeechRecognition';
 
 function createSubscribedFake() {
   const fake = createFakeSpeechRecognition();

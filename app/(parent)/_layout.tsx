@@ -1,0 +1,1 @@
+export { GatedLayout as default } from '@/components/gate/GatedLayout';

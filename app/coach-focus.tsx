@@ -1,0 +1,1 @@
+export { CoachFocusScreen as default } from '@/components/practice/CoachFocusScreen';

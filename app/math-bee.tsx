@@ -1,0 +1,1 @@
+export { MathBeeScreen as default } from '@/components/practice/NumberScreens';

@@ -1,0 +1,1 @@
+export { NumberBeeScreen as default } from '@/components/practice/NumberScreens';

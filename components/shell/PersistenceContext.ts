@@ -1,0 +1,19 @@
+import { createContext } from 'react';
+
+import type { Documents } from '@/store/createStore';
+import type { StorageEntry } from '@/store/persistence/chunkedStorage';
+
+import { useRequiredContext } from './useRequiredContext';
+
+/** Each method resolves with whether the data was saved. */
+export type Persistence = {
+  flush(): Promise<boolean>;
+  /** Writes the entries that `createEntries` derives from the current state, and reopens the store. */
+  replaceDocuments(createEntries: (documents: Documents) => StorageEntry[]): Promise<boolean>;
+};
+
+export const PersistenceContext = createContext<Persistence | undefined>(undefined);
+
+export function usePersistence(): Persistence {
+  return useRequiredContext(PersistenceContext, 'PersistenceContext');
+}
