@@ -3,15 +3,16 @@ import { extractTerms, isCapitalized } from './tokens';
 import type { Segment } from './types';
 import { PARTS_OF_SPEECH } from './vocabulary';
 
-const PART_OF_SPEECH_NAME = String.raw`(?:${[...PARTS_OF_SPEECH].join('|')})\b\.?`;
+const PART_OF_SPEECH_NAME = String.raw`(?:plural )?(?:${[...PARTS_OF_SPEECH].join('|')})\b\.?`;
 /** Matches `noun`, `(n.)` and `noun or verb`. */
 const PART_OF_SPEECH = String.raw`\(?${PART_OF_SPEECH_NAME}(?:(?: or |, |/)${PART_OF_SPEECH_NAME})?\)?`;
 /** Matches a pronunciation between slashes, backslashes or brackets. */
 const PRONUNCIATION = String.raw`(?:/[^/]{1,40}/|\\[^\\]{1,40}\\|[[(][^\])]{1,40}[\])])`;
 const ANNOTATIONS = `${PRONUNCIATION} ${PART_OF_SPEECH}|${PART_OF_SPEECH} ${PRONUNCIATION}`;
 
+/** The `or` remains where a PDF column wraps the second variant spelling below the entry. */
 const DICTIONARY_ENTRY = new RegExp(
-  String.raw`^([^\s,;]+) (?:(?:${ANNOTATIONS})$|(?:${ANNOTATIONS}|${PART_OF_SPEECH}):? (?:[-–] )?(\w.*)$)`,
+  String.raw`^([^\s,;]+) (?:or (?=\())?(?:(?:${ANNOTATIONS})$|(?:${ANNOTATIONS}|${PART_OF_SPEECH}):? (?:[-–] )?(\w.*)$)`,
 );
 const NEXT_DICTIONARY_ENTRY = new RegExp(`(${ANNOTATIONS}) (?=\\S{1,30} (?:${ANNOTATIONS}))`, 'g');
 const DICTATION_ENTRY = /^([^\s:,;]+) (["“]?[A-Z].*)$/;

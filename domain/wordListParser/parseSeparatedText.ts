@@ -9,6 +9,7 @@ import {
   isCapitalized,
   isGrapheme,
   maskBracketedText,
+  removeBracketedText,
   splitTokens,
 } from './tokens';
 import type { Segment } from './types';
@@ -47,7 +48,8 @@ function isLabel(head: string, separator: string, tail: string, hasMarker: boole
   const isKnownLabel = [LIST_LABEL_WORDS, METADATA_WORDS, CALENDAR_WORDS].some((vocabulary) =>
     hasTerm(head, vocabulary),
   );
-  if (isGrapheme(head) || isWordRow(tail, MIN_UNLABELED_ROW_LENGTH)) return true;
+  if (isGrapheme(removeBracketedText(head)) || isWordRow(tail, MIN_UNLABELED_ROW_LENGTH))
+    return true;
   if (isUnmarkedTitle && ANNOUNCEMENT.test(tail)) return true;
   if (isUnmarkedTitle && isKnownLabel && !DEFINITION_START.test(tail)) return true;
 
