@@ -63,8 +63,8 @@ const styles = StyleSheet.create({
   marker: { alignItems: 'center', gap: 2 },
   status: {
     position: 'absolute',
-    top: 0,
-    right: -8,
+    top: -4,
+    right: -12,
     padding: spacing.xs,
     borderWidth: 2,
     borderColor: colors.card,

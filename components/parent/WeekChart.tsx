@@ -68,6 +68,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.page,
     overflow: 'hidden',
   },
-  legend: { flexWrap: 'wrap', justifyContent: 'center', rowGap: 0 },
+  legend: { flexWrap: 'wrap', justifyContent: 'center' },
   swatch: { width: 10, height: 10, borderRadius: radii.full },
 });

@@ -1,14 +1,18 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import { useSpokenPhrase } from '@/components/audio/NarratorProvider';
+import { Otto } from '@/components/mascot/Otto';
 import { PremiumPrompt } from '@/components/premium/PremiumPrompt';
 import { useStartRound } from '@/components/round/useStartRound';
 import { navigateBack } from '@/components/shell/navigation';
 import { Button } from '@/components/ui/Button';
+import { Column, Row } from '@/components/ui/Flex';
 import { EmptyState } from '@/components/ui/MascotMessage';
 import { OptionCard } from '@/components/ui/OptionCard';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { Text } from '@/components/ui/Text';
+import { useLayoutMetrics } from '@/components/ui/useLayoutMetrics';
 import type { PictureName } from '@/constants/pictures';
 import { NUMBER_RANGE_MAXIMUMS, type NumberRangeMaximum } from '@/domain/numberPrompts';
 import { useAppSelector } from '@/store/hooks';
@@ -63,13 +67,23 @@ function RangeScreen({
 }) {
   const startRound = useStartRound('replace');
   const [maxValue, setMaxValue] = useState<NumberRangeMaximum>(NUMBER_RANGE_MAXIMUMS[0]);
+  const { isShort } = useLayoutMetrics();
   useSpokenPhrase('chooseRange');
   return (
     <Screen
       header={<ScreenHeader title={title} onBack={navigateBack} />}
       footer={<Button label="Start" icon="play" onPress={() => startRound({ kind, maxValue })} />}
     >
-      <EmptyState pose="greeting" title="Pick your numbers" message={message} />
+      {isShort ? (
+        <Row>
+          <Otto pose="greeting" size={112} />
+          <Column isFlexible>
+            <Text variant="subheading">{message}</Text>
+          </Column>
+        </Row>
+      ) : (
+        <EmptyState pose="greeting" title="Pick your numbers" message={message} />
+      )}
       {NUMBER_RANGE_MAXIMUMS.map((value) => (
         <OptionCard
           key={value}

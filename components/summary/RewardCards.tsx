@@ -67,6 +67,6 @@ export function NewBadgeCard({ badge }: { badge: BadgeDefinition }) {
 }
 
 const styles = StyleSheet.create({
-  honeyLabels: { flexWrap: 'wrap', justifyContent: 'space-between', rowGap: 0 },
+  honeyLabels: { flexWrap: 'wrap', justifyContent: 'space-between' },
   badgeCard: { paddingVertical: spacing.md },
 });

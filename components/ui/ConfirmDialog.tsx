@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { Button } from './Button';
 import { MascotMessage } from './MascotMessage';
 import { Overlay } from './Overlay';
+import { useLayoutMetrics } from './useLayoutMetrics';
 
 type ConfirmDialogProps = {
   title: string;
@@ -24,12 +25,13 @@ export function ConfirmDialog({
   onCancel,
   children,
 }: ConfirmDialogProps) {
+  const { isShort } = useLayoutMetrics();
   return (
     <Overlay placement="center" onClose={onCancel}>
       <MascotMessage pose="thinking" title={title} message={message} isSmall />
       {children}
-      <Button label={confirmLabel} variant="miss" onPress={onConfirm} />
-      <Button label={cancelLabel} variant="soft" onPress={onCancel} />
+      <Button label={confirmLabel} variant="miss" isSmall={isShort} onPress={onConfirm} />
+      <Button label={cancelLabel} variant="soft" isSmall={isShort} onPress={onCancel} />
     </Overlay>
   );
 }

@@ -9,7 +9,12 @@ type FlexProps = ViewProps & {
 };
 
 export function Row({ gap = spacing.md, isFlexible, style, ...props }: FlexProps) {
-  return <View {...props} style={[styles.row, { gap }, isFlexible && styles.flexible, style]} />;
+  return (
+    <View
+      {...props}
+      style={[styles.row, { columnGap: gap }, isFlexible && styles.flexible, style]}
+    />
+  );
 }
 
 export function Column({ gap = 0, isFlexible, style, ...props }: FlexProps) {

@@ -47,21 +47,27 @@ function RowLabel({ icon, title, description }: RowLabelProps) {
 
 type SwitchRowProps = RowLabelProps & { isOn: boolean; onChange: (isOn: boolean) => void };
 
-export function SwitchRow({ isOn, onChange, ...labelProps }: SwitchRowProps) {
+export function SwitchRow({ isOn, onChange, description, ...labelProps }: SwitchRowProps) {
   return (
     <Touchable
       role="switch"
       label={labelProps.title}
-      accessibilityHint={labelProps.description}
+      accessibilityHint={description}
       aria-checked={isOn}
       onPress={() => onChange(!isOn)}
-      style={styles.row}
       pressedStyle={styles.pressed}
     >
-      <RowLabel {...labelProps} />
-      <View style={[styles.track, isOn && styles.trackOn]}>
-        <View style={styles.thumb} />
+      <View style={styles.row}>
+        <RowLabel {...labelProps} />
+        <View style={[styles.track, isOn && styles.trackOn]}>
+          <View style={styles.thumb} />
+        </View>
       </View>
+      {description !== undefined && (
+        <Text variant="small" color={colors.textMuted} style={styles.switchDescription}>
+          {description}
+        </Text>
+      )}
     </Touchable>
   );
 }
@@ -101,6 +107,12 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   pressed: { backgroundColor: colors.primary.soft },
+  switchDescription: {
+    marginTop: -spacing.sm,
+    marginRight: spacing.lg,
+    marginBottom: spacing.md,
+    marginLeft: 48,
+  },
   track: { width: 50, padding: 3, borderRadius: radii.full, backgroundColor: colors.controlOff },
   trackOn: { alignItems: 'flex-end', backgroundColor: colors.primary.solid },
   thumb: { width: 24, height: 24, borderRadius: radii.full, backgroundColor: colors.card },

@@ -27,6 +27,6 @@ export function SectionHeader({
 }
 
 const styles = StyleSheet.create({
-  header: { flexWrap: 'wrap', justifyContent: 'space-between', rowGap: 0 },
+  header: { flexWrap: 'wrap', justifyContent: 'space-between' },
   title: { flexShrink: 1 },
 });

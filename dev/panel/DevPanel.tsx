@@ -75,5 +75,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: 2,
     backgroundColor: colors.scrim,
   },
-  buttons: { flexWrap: 'wrap' },
+  buttons: { flexWrap: 'wrap', rowGap: spacing.xs },
 });
