@@ -6,6 +6,8 @@ export type PlaybackSource =
 
 export type PlaybackResult = 'finished' | 'stopped' | 'failed';
 
+export type PlaybackEndListener = (result: PlaybackResult) => void;
+
 export type PlaybackService = {
   /** Stops the current sound and plays `source`. Never rejects and never waits forever. */
   play(source: PlaybackSource): Promise<PlaybackResult>;
