@@ -37,9 +37,13 @@ export const deviceSystem: SystemService = {
     };
   },
   subscribeToForeground(listener) {
-    // iOS is `inactive` under a system dialog, which does not count as leaving the app.
+    let wasForeground = AppState.currentState !== 'background';
     const subscription = AppState.addEventListener('change', (state) => {
-      if (state !== 'inactive') listener(state === 'active');
+      const isForeground = state === 'active';
+      // iOS is `inactive` under a system dialog, which does not count as leaving the app.
+      if (state === 'inactive' || isForeground === wasForeground) return;
+      wasForeground = isForeground;
+      listener(isForeground);
     });
     return () => subscription.remove();
   },
