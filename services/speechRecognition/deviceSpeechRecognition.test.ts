@@ -181,4 +181,24 @@ describe('availability and permission', () => {
 
     expect(await createDeviceSpeechRecognition()[method]()).toBe('denied');
   });
+
+  it('reports an expired one-time grant as undetermined', async () => {
+    native.mockModule.getPermissionsAsync.mockResolvedValue({
+      status: 'denied',
+      canAskAgain: true,
+    });
+
+    expect(await createDeviceSpeechRecognition().getPermissionStatus()).toBe('undetermined');
+  });
+
+  it('stays denied after a refused request that Android would allow again', async () => {
+    const response = { status: 'denied', canAskAgain: true };
+    native.mockModule.requestPermissionsAsync.mockResolvedValue(response);
+    native.mockModule.getPermissionsAsync.mockResolvedValue(response);
+    const service = createDeviceSpeechRecognition();
+
+    await service.requestPermission();
+
+    expect(await service.getPermissionStatus()).toBe('denied');
+  });
 });

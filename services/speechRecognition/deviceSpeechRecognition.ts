@@ -15,6 +15,7 @@ export function createDeviceSpeechRecognition(): SpeechRecognitionService {
   const listeners = new Set<SpeechRecognitionListener>();
   let session: RecognitionSession | undefined;
   let pendingClose = Promise.resolve();
+  let wasRequestDenied = false;
 
   function emitEvent(event: SpeechRecognitionEvent) {
     [...listeners].forEach((listener) => listener(event));
@@ -31,11 +32,13 @@ export function createDeviceSpeechRecognition(): SpeechRecognitionService {
     isAvailable: () =>
       Platform.OS === 'ios' || ExpoSpeechRecognitionModule.isRecognitionAvailable(),
     async getPermissionStatus() {
-      const { status } = await ExpoSpeechRecognitionModule.getPermissionsAsync();
-      return status;
+      const { status, canAskAgain } = await ExpoSpeechRecognitionModule.getPermissionsAsync();
+      // Android also reports `denied` for an expired one-time grant, which a new request renews.
+      return status === 'denied' && canAskAgain && !wasRequestDenied ? 'undetermined' : status;
     },
     async requestPermission() {
       const { status } = await ExpoSpeechRecognitionModule.requestPermissionsAsync();
+      wasRequestDenied = status === 'denied';
       return status;
     },
     start() {
