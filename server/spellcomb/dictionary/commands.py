@@ -4,6 +4,7 @@ import click
 from flask import current_app
 from flask.cli import AppGroup
 
+from spellcomb.database import db
 from spellcomb.dictionary.sources import DictionarySources
 
 dictionary_commands = AppGroup("dictionary", help="Manage the dictionary.")
@@ -22,5 +23,7 @@ def run_import() -> None:
             f"Dictionary source {error.filename} does not exist; check WORDNET_DIRECTORY, "
             "BUILTIN_WORDS_DIRECTORY and DICTIONARY_DIRECTORY."
         ) from error
+    finally:
+        db.engine.dispose()
     status = "imported" if result.has_changed else "up to date"
     click.echo(f"Dictionary {status}: {result.entry_count:,} entries.")

@@ -8,6 +8,7 @@ MAX_CLAUSE_LENGTH = 160
 
 _PARENTHETICAL = re.compile(r"\s*\((?:[^()]|\([^()]*\))*\)")
 _MARKUP = re.compile(r"[()`\[\]]|e\.g\.,?$")
+_INFLECTIONAL_SUFFIX = re.compile(r"(?<=....)(?:ed|ing|s)$")
 _TOKEN = re.compile(r"[^\W\d_]+")
 
 
@@ -21,9 +22,9 @@ def extract_definition(gloss: str) -> str | None:
 
 
 def reveals_spelling(definition: str, word: str, forms: Collection[str]) -> bool:
-    """Return whether `definition` contains `word`, or a token that starts with one of `forms`."""
+    """Return whether `definition` contains `word`, its stem or one of its `forms`."""
     text = definition.lower()
     if word.replace("-", " ") in text.replace("-", " "):
         return True
-    prefixes = tuple(forms)
+    prefixes = (_INFLECTIONAL_SUFFIX.sub("", word), *forms)
     return any(token.startswith(prefixes) for token in _TOKEN.findall(text))

@@ -24,6 +24,7 @@ def test_extracts_the_first_clause(gloss, expected_definition):
     [
         ("more than one knife", "knives", ["knife", "knives"], True),
         ("to make a transformation", "transformed", ["transform"], True),
+        ("full of prejudices", "prejudiced", [], True),
         ("very well known", "well-known", [], True),
         ("tools for cutting", "knives", ["knife", "knives"], False),
     ],
