@@ -9,7 +9,6 @@ import psycopg
 from dev.app import create_development_app
 from dev.database import create_and_migrate_database
 from spellcomb.config import SERVER_DIRECTORY
-from spellcomb.database import db
 from spellcomb.dictionary.commands import run_import
 
 
@@ -19,7 +18,6 @@ def prepare_database() -> None:
         create_and_migrate_database(app)
         with app.app_context():
             run_import.main([], standalone_mode=False)
-            db.engine.dispose()
     except psycopg.OperationalError as error:
         reason = str(error).splitlines()[0]
         sys.exit(f"PostgreSQL is unreachable. Start it or set DATABASE_URL ({reason}).")

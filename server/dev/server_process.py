@@ -25,12 +25,13 @@ def run_server(
     environment: Mapping[str, str],
     *,
     wsgi_app: str = "wsgi:app",
+    worker_count: int = 1,
     log_path: Path = Path(os.devnull),
 ) -> Iterator[ServerProcess]:
-    """Run one worker with gunicorn.conf.py. Connections queue until the worker has started."""
+    """Serve `wsgi_app` with gunicorn.conf.py. Connections queue until a worker has started."""
     with socket.create_server((LOOPBACK_HOST, 0)) as listener, log_path.open("w") as log_file:
         port = listener.getsockname()[1]
-        arguments = [f"--bind=fd://{listener.fileno()}", "--workers=1", wsgi_app]
+        arguments = [f"--bind=fd://{listener.fileno()}", f"--workers={worker_count}", wsgi_app]
         process = subprocess.Popen(
             [sys.executable, "-m", "gunicorn", *arguments],
             cwd=SERVER_DIRECTORY,

@@ -1,7 +1,10 @@
 """Synthesised clips and their cache."""
 
+from functools import lru_cache
+
 from sqlalchemy import bindparam, literal, select
 from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.exc import NoResultFound
 
 from spellcomb.database import db
 from spellcomb.models import DictionaryEntry, VoiceClip
@@ -19,16 +22,19 @@ _SELECT_CLIP = select(VoiceClip.mp3).where(
 
 def get_or_synthesize_clip(word: str, voice_id: str, *, timeout_seconds: float) -> bytes:
     """Return the mp3 of the normalised `word`. No connection is held during synthesis."""
-    mp3 = _find_cached_clip(word, voice_id)
-    if mp3 is None:
+    try:
+        return read_cached_clip(word, voice_id)
+    except NoResultFound:
         mp3 = synthesize_word(word, timeout_seconds=timeout_seconds)
         _cache_clip(word, voice_id, mp3)
-    return mp3
+        return mp3
 
 
-def _find_cached_clip(word: str, voice_id: str) -> bytes | None:
+@lru_cache(maxsize=1024)
+def read_cached_clip(word: str, voice_id: str) -> bytes:
+    """Return a stored clip, which never changes. A miss raises, so it is not memoised."""
     with db.engine.connect() as connection:
-        return connection.scalar(_SELECT_CLIP, {"word": word, "voice_id": voice_id})
+        return connection.execute(_SELECT_CLIP, {"word": word, "voice_id": voice_id}).scalar_one()
 
 
 def _cache_clip(word: str, voice_id: str, mp3: bytes) -> None:

@@ -8,6 +8,7 @@ from sqlalchemy import insert, text
 
 from dev.database import create_and_migrate_database
 from spellcomb.app import create_app
+from spellcomb.clips import read_cached_clip
 from spellcomb.database import db
 from spellcomb.models import DictionaryEntry
 
@@ -55,6 +56,7 @@ def connection(migrated_app):
 @pytest.fixture
 def build_app(database_url, connection):
     """Return a factory that takes settings as keyword arguments."""
+    read_cached_clip.cache_clear()
     apps = []
 
     def build_app(**environment):
