@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -8,7 +8,7 @@ import { screenStyles } from '@/components/ui/Screen';
 import { useLayoutMetrics } from '@/components/ui/useLayoutMetrics';
 import { radii, spacing } from '@/constants/tokens';
 
-export const DOUBLE_TAP_INTERVAL_MS = 350;
+import { DoubleTapGuard } from './DoubleTapGuard';
 
 type RoundPanelProps = { color?: string; isRounded?: boolean; children: ReactNode };
 
@@ -39,22 +39,15 @@ export function CheckBar({
   );
 }
 
-/** Appears where the previous button was, so it lets the second tap of a double tap pass. */
 export function ContinueButton(props: ButtonProps) {
   const { isShort } = useLayoutMetrics();
-  const [isTappable, setIsTappable] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setIsTappable(true), DOUBLE_TAP_INTERVAL_MS);
-    return () => clearTimeout(timer);
-  }, []);
   return (
-    <View style={!isTappable && styles.untappable}>
+    <DoubleTapGuard>
       <Button isSmall={isShort} {...props} />
-    </View>
+    </DoubleTapGuard>
   );
 }
 
 const styles = StyleSheet.create({
   rounded: { borderTopLeftRadius: radii.sheet, borderTopRightRadius: radii.sheet },
-  untappable: { pointerEvents: 'none' },
 });

@@ -1,17 +1,25 @@
+import { diffChars } from 'diff';
+import { useFocusEffect } from 'expo-router';
+import sumBy from 'lodash/sumBy';
 import { useCallback, useRef, useState } from 'react';
-import { StyleSheet, TextInput } from 'react-native';
+import { Keyboard, Platform, Pressable, StyleSheet, TextInput } from 'react-native';
 
 import { useNarrator } from '@/components/audio/NarratorProvider';
 import { colors, layout } from '@/constants/tokens';
 
 import { AnswerArea } from '../AnswerArea';
 import type { AnswerAreaProps } from '../answerModes';
+import { DoubleTapGuard } from '../DoubleTapGuard';
 import { CheckBar, RoundPanel } from '../RoundPanel';
 import { SpellingBox, useFittedFont } from '../SpellingText';
 import { BACKSPACE_KEY, LetterKeyboard } from './LetterKeyboard';
 
 /** The same for every word, so that it does not reveal the length. */
 const MAX_INPUT_LENGTH = 40;
+
+function countAddedCharacters(previousText: string, text: string): number {
+  return sumBy(diffChars(previousText, text), (change) => (change.added ? change.count : 0));
+}
 
 export function TypeAnswer({ prompt, modeButton, onCheck }: AnswerAreaProps) {
   const narrator = useNarrator();
@@ -33,32 +41,52 @@ export function TypeAnswer({ prompt, modeButton, onCheck }: AnswerAreaProps) {
 
   /** A hardware keyboard adds one character at a time. More than that is a paste or dictation. */
   function acceptTypedText(typedText: string): void {
-    setInput((text) => (typedText.length > text.length + 1 ? text : typedText));
+    setInput((text) => (countAddedCharacters(text, typedText) > 1 ? text : typedText));
   }
+
+  // Android ignores `showSoftInputOnFocus` when the window regains focus or its keyboard is open.
+  useFocusEffect(
+    useCallback(() => {
+      if (Platform.OS !== 'android') return;
+      const subscription = Keyboard.addListener('keyboardDidShow', () => {
+        Keyboard.dismiss();
+        inputRef.current?.focus();
+      });
+      return () => subscription.remove();
+    }, []),
+  );
 
   return (
     <>
       <AnswerArea>
         <SpellingBox borderColor={colors.primary.solid}>
-          <TextInput
-            ref={inputRef}
-            aria-label="Your answer"
-            value={input}
-            onChangeText={acceptTypedText}
-            onSubmitEditing={() => onCheck(input)}
-            submitBehavior="submit"
-            maxLength={MAX_INPUT_LENGTH}
-            autoFocus
-            showSoftInputOnFocus={false}
-            contextMenuHidden
-            disableKeyboardShortcuts
-            autoCapitalize="none"
-            autoComplete="off"
-            autoCorrect={false}
-            spellCheck={false}
-            maxFontSizeMultiplier={1.2}
-            style={[styles.input, { fontFamily, fontSize, letterSpacing }]}
-          />
+          {/* The on-screen keys edit the end of the text, so a tap must not move the caret. */}
+          <Pressable
+            accessible={false}
+            focusable={false}
+            onPress={() => inputRef.current?.focus()}
+            style={styles.inputContainer}
+          >
+            <TextInput
+              ref={inputRef}
+              aria-label="Your answer"
+              value={input}
+              onChangeText={acceptTypedText}
+              onSubmitEditing={() => onCheck(input)}
+              submitBehavior="submit"
+              maxLength={MAX_INPUT_LENGTH}
+              autoFocus
+              showSoftInputOnFocus={false}
+              contextMenuHidden
+              disableKeyboardShortcuts
+              autoCapitalize="none"
+              autoComplete="off"
+              autoCorrect={false}
+              spellCheck={false}
+              maxFontSizeMultiplier={1.2}
+              style={[styles.input, { fontFamily, fontSize, letterSpacing }]}
+            />
+          </Pressable>
         </SpellingBox>
       </AnswerArea>
       <RoundPanel color={colors.track}>
@@ -67,13 +95,16 @@ export function TypeAnswer({ prompt, modeButton, onCheck }: AnswerAreaProps) {
           isDisabled={input.trim() === ''}
           onPress={() => onCheck(input)}
         />
-        <LetterKeyboard prompt={prompt} onKeyPress={pressKey} />
+        <DoubleTapGuard>
+          <LetterKeyboard prompt={prompt} onKeyPress={pressKey} />
+        </DoubleTapGuard>
       </RoundPanel>
     </>
   );
 }
 
 const styles = StyleSheet.create({
+  inputContainer: { pointerEvents: 'box-only' },
   input: {
     minHeight: layout.touchTarget,
     padding: 0,
