@@ -21,7 +21,9 @@ export type Narrator = {
   setIsForeground(isForeground: boolean): void;
   prefetchClips: StudioVoice['prefetchClips'];
   getIsSpeaking(): boolean;
-  subscribe(onSpeakingChange: () => void): Cancel;
+  getIsForeground(): boolean;
+  /** Calls `onChange` when `getIsSpeaking` or `getIsForeground` may return a new value. */
+  subscribe(onChange: () => void): Cancel;
 };
 
 export function createNarrator(services: Services, store: AppStore): Narrator {
@@ -32,9 +34,13 @@ export function createNarrator(services: Services, store: AppStore): Narrator {
   let isListening = false;
   let isForeground = true;
 
+  function notifySubscribers(): void {
+    subscribers.forEach((notify) => notify());
+  }
+
   function setActiveSequence(sequenceId: symbol | undefined): void {
     activeSequenceId = sequenceId;
-    subscribers.forEach((notify) => notify());
+    notifySubscribers();
   }
 
   async function playCustomWord(sound: CustomWordSound, isActive: () => boolean): Promise<void> {
@@ -110,13 +116,15 @@ export function createNarrator(services: Services, store: AppStore): Narrator {
     },
     setIsForeground(value) {
       isForeground = value;
-      if (!isForeground) stop();
+      if (isForeground) notifySubscribers();
+      else stop();
     },
     prefetchClips: studioVoice.prefetchClips,
     getIsSpeaking: () => activeSequenceId !== undefined,
-    subscribe(onSpeakingChange) {
-      subscribers.add(onSpeakingChange);
-      return () => subscribers.delete(onSpeakingChange);
+    getIsForeground: () => isForeground,
+    subscribe(onChange) {
+      subscribers.add(onChange);
+      return () => subscribers.delete(onChange);
     },
   };
 }

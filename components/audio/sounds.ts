@@ -69,7 +69,9 @@ export function findHint(prompt: Prompt, field: 'definition' | 'sentence'): Spok
   if (text === undefined) return undefined;
   if (text === builtInWord?.[field])
     return { text, sound: createClipSound(field, builtInWord.audioKey) };
-  return { text, sound: { kind: 'deviceVoice', text, isSlow: false } };
+  // A device voice spells out a word that is written in capitals, which would reveal the answer.
+  const spokenText = text.replaceAll(prompt.text.toUpperCase(), prompt.text.toLowerCase());
+  return { text, sound: { kind: 'deviceVoice', text: spokenText, isSlow: false } };
 }
 
 export function findFunFact(prompt: Prompt): SpokenText | undefined {

@@ -35,7 +35,7 @@ export function ActiveRound({ round }: { round: Round }) {
     dispatch(roundAdvanced(stepId));
   }
 
-  useRoundNarration(round, mode, isHandsFree, advanceStep);
+  useRoundNarration({ round, mode, isModePending: speech.isPending, isHandsFree, advanceStep });
   useEffect(() => (isHandsFree ? system.keepScreenAwake() : undefined), [isHandsFree, system]);
 
   function renderStep(): ReactNode {

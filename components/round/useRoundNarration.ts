@@ -1,4 +1,4 @@
-import { useEffectEvent, useLayoutEffect } from 'react';
+import { useEffectEvent, useLayoutEffect, useSyncExternalStore } from 'react';
 
 import { useNarrator } from '@/components/audio/NarratorProvider';
 import { findBuiltInWord } from '@/data/builtInWords';
@@ -7,14 +7,29 @@ import { getStepId, isAwaitingAnswer, type Round } from '@/domain/round';
 
 import { listStepSounds } from './stepSounds';
 
-/** Narrates each step once. Hands-free, the end of the narration advances a step that needs no answer. */
-export function useRoundNarration(
-  round: Round,
-  mode: AnswerMode,
-  isHandsFree: boolean,
-  advanceStep: () => void,
-): void {
+type RoundNarrationOptions = {
+  round: Round;
+  mode: AnswerMode;
+  /** Narration waits while `mode` may still fall back, because the instruction names the mode. */
+  isModePending: boolean;
+  isHandsFree: boolean;
+  advanceStep: () => void;
+};
+
+/**
+ * Narrates each step when it starts and when the app returns to the foreground. Hands-free, the
+ * end of the narration advances a step that needs no answer.
+ */
+export function useRoundNarration({
+  round,
+  mode,
+  isModePending,
+  isHandsFree,
+  advanceStep,
+}: RoundNarrationOptions): void {
   const narrator = useNarrator();
+  const isForeground = useSyncExternalStore(narrator.subscribe, narrator.getIsForeground);
+  const canNarrate = isForeground && !isModePending;
   const stepId = getStepId(round);
 
   const prefetchCustomWords = useEffectEvent(() => {
@@ -37,5 +52,7 @@ export function useRoundNarration(
 
   // Layout effects run before the effect of a child component that opens the microphone.
   useLayoutEffect(() => prefetchCustomWords(), []);
-  useLayoutEffect(() => narrateStep(), [stepId]);
+  useLayoutEffect(() => {
+    if (canNarrate) narrateStep();
+  }, [stepId, canNarrate]);
 }

@@ -16,6 +16,8 @@ type SpeechAccess = {
   /** Why speak mode runs as type mode. Absent when speech works or is not requested. */
   fallbackReason?: SpeechFallbackReason;
   permissionStatus?: SpeechPermissionStatus;
+  /** True while speech is requested and the first `permissionStatus` has not arrived. */
+  isPending: boolean;
   requestPermission: () => void;
   reportError: (error: SpeechError) => void;
   retry: () => void;
@@ -49,9 +51,11 @@ export function useSpeechAccess(isRequested: boolean): SpeechAccess {
     return permissionStatus === 'denied' ? 'denied' : error;
   }
 
+  const fallbackReason = isRequested ? findFallbackReason() : undefined;
   return {
-    fallbackReason: isRequested ? findFallbackReason() : undefined,
+    fallbackReason,
     permissionStatus,
+    isPending: isRequested && !fallbackReason && !permissionStatus,
     requestPermission() {
       speechRecognition
         .requestPermission()
