@@ -1,9 +1,10 @@
 import max from 'lodash/max';
 import * as z from 'zod';
 
-import { calendarDateSchema, countDaysBetween, createLocalTime, type LocalTime } from './calendar';
+import { calendarDateSchema, countDaysBetween, type LocalTime } from './calendar';
 
 const RETAINED_DATE_COUNT = 14;
+const DAYLIGHT_SAVING_MINUTES = 60;
 
 export const dailyWordSchema = z.object({
   /** Stored, so that a level change does not replace the word during its day. */
@@ -18,18 +19,13 @@ export type DailyWord = z.infer<typeof dailyWordSchema>;
 
 export const INITIAL_DAILY_WORD: DailyWord = { streak: 0, finishedDates: [], utcOffsetMinutes: 0 };
 
-/**
- * Returns the streak at `time`. Travelling east can skip a calendar date, so a day counts as
- * skipped only if it also passed in the time zone of the latest daily word.
- */
+/** Returns the streak at `time`. Travelling east can skip a calendar date, so it excuses one. */
 export function getDailyWordStreak(dailyWord: DailyWord, time: LocalTime): number {
   const latestDate = max(dailyWord.finishedDates);
   if (latestDate === undefined) return 0;
-  const dateInPreviousZone = createLocalTime(time.timestamp, dailyWord.utcOffsetMinutes).date;
-  const isDaySkipped = [time.date, dateInPreviousZone].every(
-    (date) => countDaysBetween(latestDate, date) > 1,
-  );
-  return isDaySkipped ? 0 : dailyWord.streak;
+  const hasMovedEast = time.utcOffsetMinutes - dailyWord.utcOffsetMinutes > DAYLIGHT_SAVING_MINUTES;
+  const maxElapsedDays = hasMovedEast ? 2 : 1;
+  return countDaysBetween(latestDate, time.date) > maxElapsedDays ? 0 : dailyWord.streak;
 }
 
 /** Extends the streak, once per date. */

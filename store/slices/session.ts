@@ -8,7 +8,7 @@ import { dayStarted } from '../events';
 type SessionState = {
   /** The profile that this store was created for. */
   profileId: ProfileId;
-  /** Updated when the date changes, so that selectors never read the clock. */
+  /** Updated when the date or time zone changes, so that selectors never read the clock. */
   time: LocalTime;
   hasSaveFailed: boolean;
 };
