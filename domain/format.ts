@@ -3,6 +3,8 @@ export function formatCount(count: number, singular: string, plural = `${singula
   return `${count.toLocaleString('en-US')} ${count === 1 ? singular : plural}`;
 }
 
+/** Rounds to a whole percentage, and reserves 100% for a `fraction` of 1. */
 export function formatPercent(fraction: number): string {
-  return `${Math.round(fraction * 100)}%`;
+  const percent = Math.round(fraction * 100);
+  return `${fraction < 1 ? Math.min(percent, 99) : percent}%`;
 }

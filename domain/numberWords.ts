@@ -10,9 +10,12 @@ export function formatNumberWords(value: number): string {
 export function normalizeNumberAnswer(answer: string, value: number): string {
   const spacedAnswer = normalizeAnswer(answer)
     .replace(/[\s-]+/g, ' ')
+    .trim()
     .replace('hundred and ', 'hundred ');
+  const expected = formatNumberWords(value);
+  const hasExpectedWordCount = spacedAnswer.split(' ').length === expected.split(/[ -]/).length;
   // Up to 1000, only the last two words of a number are ever hyphenated.
-  return formatNumberWords(value).includes('-')
+  return hasExpectedWordCount && expected.includes('-')
     ? spacedAnswer.replace(/ (?=\S+$)/, '-')
     : spacedAnswer;
 }

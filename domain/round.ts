@@ -1,14 +1,18 @@
 import * as z from 'zod';
 
-import { worldIdSchema } from './adventure';
-import { answerModeSchema, resultSchema, type Result } from './answer';
+import { STOPS_PER_WORLD, worldIdSchema } from './adventure';
+import { answerModeSchema, resultSchema, type AnswerMode, type Result } from './answer';
 import { localTimeSchema } from './calendar';
 import { isCorrectForPrompt, promptSchema, type Prompt } from './prompt';
 
 const roundSourceSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.enum(['daily', 'dailyWord', 'focus', 'level', 'pack', 'number', 'math']) }),
   z.object({ kind: z.enum(['list', 'learn', 'test']), listId: z.string() }),
-  z.object({ kind: z.literal('adventure'), worldId: worldIdSchema, stopIndex: z.int() }),
+  z.object({
+    kind: z.literal('adventure'),
+    worldId: worldIdSchema,
+    stopIndex: z.int().min(0).lt(STOPS_PER_WORLD),
+  }),
 ]);
 
 export const roundSchema = z
@@ -27,7 +31,11 @@ export const roundSchema = z
     outcomes: z.array(z.object({ result: resultSchema, answerText: z.string() })),
     badgeIds: z.array(z.string()),
   })
-  .refine((round) => round.promptIndex < round.prompts.length, 'promptIndex is outside prompts');
+  .refine((round) => round.promptIndex < round.prompts.length, 'promptIndex is outside prompts')
+  .refine(({ phase, promptIndex, outcomes }) => {
+    const isPromptSettled = phase === 'feedback' || phase === 'summary';
+    return outcomes.length === promptIndex + (isPromptSettled ? 1 : 0);
+  }, 'outcomes does not have one entry per settled prompt');
 
 export type Round = z.infer<typeof roundSchema>;
 export type RoundSource = Round['source'];
@@ -40,11 +48,15 @@ function getInitialPhase(source: RoundSource): Round['phase'] {
   return source.kind === 'learn' ? 'study' : 'answering';
 }
 
+/** A practice test has no tiles. */
+export function isModeAllowed(source: RoundSource, mode: AnswerMode): boolean {
+  return source.kind !== 'test' || mode !== 'tiles';
+}
+
 export function createRound(setup: RoundSetup): Round {
-  const isTilesInTest = setup.source.kind === 'test' && setup.mode === 'tiles';
   return {
     ...setup,
-    mode: isTilesInTest ? 'type' : setup.mode,
+    mode: isModeAllowed(setup.source, setup.mode) ? setup.mode : 'type',
     promptIndex: 0,
     phase: getInitialPhase(setup.source),
     submissions: [],

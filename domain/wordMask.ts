@@ -1,4 +1,5 @@
 import { normalizeAnswer } from './answerCheck';
+import { normalizeText } from './spelling';
 
 /** The same for every word, so that it does not reveal the length. */
 export const WORD_MASK = '_____';
@@ -17,14 +18,15 @@ function isInflectionOf(token: string, base: string): boolean {
 function revealsWord(token: string, word: string): boolean {
   if (token === word || token.split(/['-]/).includes(word)) return true;
   if (word.length >= MIN_SUBSTRING_LENGTH && token.includes(word)) return true;
+  if (token.length >= MIN_SUBSTRING_LENGTH && word.split('-').includes(token)) return true;
   if (token.length > MIN_SUBSTRING_LENGTH && isInflectionOf(word, token)) return true;
   return word.length > 1 && isInflectionOf(token, word);
 }
 
-/** Replaces `word`, its inflections and the words that contain it in `text`. */
+/** Replaces `word`, its inflections, its hyphenated parts and the words that contain it. */
 export function maskWord(text: string, word: string): string {
   const normalizedWord = normalizeAnswer(word).replace(/^['-]+|['-]+$/g, '');
-  return text.replace(TOKEN_PATTERN, (token) =>
+  return normalizeText(text).replace(TOKEN_PATTERN, (token) =>
     revealsWord(normalizeAnswer(token), normalizedWord) ? WORD_MASK : token,
   );
 }
