@@ -9,7 +9,7 @@ import { selectProgress, selectToday } from './base';
 import { selectPopulatedLists } from './lists';
 
 /** A word takes its definition, sentence and recording from the newest list that holds it. */
-const selectWordBySpelling = createSelector([selectPopulatedLists], (lists) => {
+export const selectWordBySpelling = createSelector([selectPopulatedLists], (lists) => {
   const wordBySpelling = new Map<string, WordContent>();
   for (const words of [BUILT_IN_WORDS, ...lists.map((list) => list.words).reverse()]) {
     for (const word of words) wordBySpelling.set(getSpellingKey(word), word);

@@ -2,7 +2,13 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import * as z from 'zod';
 
 import type { AnswerMode } from '@/domain/answer';
-import { advanceRound, getStepId, isRoundFinished, roundSchema } from '@/domain/round';
+import {
+  advanceRound,
+  getStepId,
+  isModeAllowed,
+  isRoundFinished,
+  roundSchema,
+} from '@/domain/round';
 
 import { answerChecked, listDeleted, roundStarted } from '../events';
 
@@ -23,7 +29,7 @@ export const roundsSlice = createSlice({
         rounds.active = advanceRound(rounds.active);
     },
     roundModeChanged(rounds, { payload: mode }: PayloadAction<AnswerMode>) {
-      if (rounds.active) rounds.active.mode = mode;
+      if (rounds.active && isModeAllowed(rounds.active.source, mode)) rounds.active.mode = mode;
     },
   },
   extraReducers: (builder) =>

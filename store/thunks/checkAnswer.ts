@@ -12,6 +12,8 @@ import { selectBadges } from '../selectors/rewards';
 import { selectActiveRound } from '../selectors/rounds';
 import { childReducer } from '../slices/child';
 
+const LETTER_OR_DIGIT = /[\p{L}\d]/u;
+
 /** Badges depend on several slices, so they are found by applying `answer` to a copy of those. */
 function findNewBadgeIds(state: RootState, answer: CheckedAnswer): string[] {
   const badgeInputs = pick(state.child, [
@@ -28,15 +30,17 @@ function findNewBadgeIds(state: RootState, answer: CheckedAnswer): string[] {
     .map((badge) => badge.id);
 }
 
-/** Does nothing if `input` is blank or the round has left the step `stepId`. */
+/** Does nothing if `input` has no letter or digit, or the round has left the step `stepId`. */
 export function checkAnswer(stepId: string, input: string, mode: AnswerMode): AppThunk {
   return (dispatch, getState, { clock }) => {
     const round = selectActiveRound(getState());
-    if (!round || getStepId(round) !== stepId || !isAwaitingAnswer(round) || !input.trim()) return;
+    if (!round || getStepId(round) !== stepId || !isAwaitingAnswer(round)) return;
+    const prompt = getCurrentPrompt(round);
+    const answerText = completeAnswer(input, prompt, mode);
+    if (!LETTER_OR_DIGIT.test(answerText)) return;
     dispatch(refreshDate());
 
-    const prompt = getCurrentPrompt(round);
-    const updatedRound = submitAnswer(round, completeAnswer(input, prompt, mode));
+    const updatedRound = submitAnswer(round, answerText);
     const answer: CheckedAnswer = {
       round: updatedRound,
       prompt,

@@ -1,4 +1,5 @@
 import difference from 'lodash/difference';
+import uniqBy from 'lodash/uniqBy';
 
 import { getSpellingKey, type CustomWord, type WordContent, type WordList } from '@/domain/word';
 
@@ -15,15 +16,18 @@ export type ListContent = Pick<WordList, 'name' | 'testDate' | 'profileIds'> & {
 /**
  * Creates a list, or replaces the list `listId`. Returns its ID, or `undefined` if a new list
  * would exceed the free limit.
+ *
+ * @throws RangeError if `content.words` is empty, which the stored format does not allow.
  */
 export function saveList(content: ListContent, listId?: string): AppThunk<string | undefined> {
   return (dispatch, getState, services) => {
+    if (content.words.length === 0) throw new RangeError('content.words must not be empty');
     const existingList = selectListById(getState(), listId);
     if (!existingList && !selectCanAddList(getState())) return undefined;
 
     const id = existingList?.id ?? createId(services);
     const createdAt = existingList?.createdAt ?? services.clock.getLocalTime().timestamp;
-    const words = content.words.map<CustomWord>((word) => ({
+    const words = uniqBy(content.words, getSpellingKey).map<CustomWord>((word) => ({
       ...word,
       id: `${id}:${getSpellingKey(word)}`,
       source: 'custom',

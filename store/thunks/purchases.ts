@@ -8,9 +8,14 @@ export type PurchaseStatus = PurchaseResult['status'] | 'restored' | 'nothingToR
 
 /** Keeps the saved entitlement if the store cannot be reached. */
 export function verifyEntitlement(): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { billing }) => {
+  return async (dispatch, getState, { billing }) => {
+    const savedEntitlement = getState().device.entitlement;
     const result = await billing.getCurrentEntitlement();
-    if (result.status === 'verified') dispatch(entitlementVerified(result.entitlement));
+    if (result.status === 'unverified') return;
+    // A response that predates a purchase must not revoke it.
+    const isOutdated = getState().device.entitlement !== savedEntitlement;
+    if (isOutdated && !result.entitlement.premium) return;
+    dispatch(entitlementVerified(result.entitlement));
   };
 }
 

@@ -6,6 +6,7 @@ import { reminderRejected, settingsChanged } from '../slices/device';
 export function syncReminder(): AppThunk<Promise<void>> {
   return async (dispatch, getState, { reminder }) => {
     try {
+      if (!selectSettings(getState()).reminderOn) return await reminder.cancel();
       const permissionStatus = await reminder.getPermissionStatus();
       // Read after the wait, so that overlapping calls all apply the latest settings.
       const { reminderOn, reminderTime } = selectSettings(getState());
@@ -14,7 +15,10 @@ export function syncReminder(): AppThunk<Promise<void>> {
       if (reminderOn) dispatch(reminderRejected('denied'));
       await reminder.cancel();
     } catch {
-      if (selectSettings(getState()).reminderOn) dispatch(reminderRejected('failed'));
+      if (!selectSettings(getState()).reminderOn) return;
+      dispatch(reminderRejected('failed'));
+      // Cancels a reminder that is still scheduled for the previous time.
+      await dispatch(syncReminder());
     }
   };
 }

@@ -1,3 +1,5 @@
+import difference from 'lodash/difference';
+
 import { createId } from '../createId';
 import type { AppThunk } from '../createStore';
 import { audioCacheChanged } from '../slices/device';
@@ -23,17 +25,20 @@ export function downloadClip(wordText: string): AppThunk<Promise<boolean>> {
     if (result.status === 'failed') return false;
 
     const filePath = `${createId(services)}.mp3`;
-    const otherEntries = getState().device.audioCache.filter((clip) => clip.wordText !== wordText);
-    const entries = [...otherEntries, { wordText, voiceId: VOICE_ID, filePath }];
+    const { audioCache } = getState().device;
+    const entries = [
+      ...audioCache.filter((clip) => clip.wordText !== wordText),
+      { wordText, voiceId: VOICE_ID, filePath },
+    ].slice(-MAX_CACHED_CLIP_COUNT);
     try {
       services.voiceCacheFiles.writeBytes(filePath, result.mp3);
-      for (const evictedEntry of entries.slice(0, -MAX_CACHED_CLIP_COUNT)) {
+      for (const evictedEntry of difference(audioCache, entries)) {
         services.voiceCacheFiles.deleteFile(evictedEntry.filePath);
       }
     } catch {
       return false;
     }
-    dispatch(audioCacheChanged(entries.slice(-MAX_CACHED_CLIP_COUNT)));
+    dispatch(audioCacheChanged(entries));
     return true;
   };
 }
