@@ -1,3 +1,4 @@
+import pick from 'lodash/pick';
 import * as z from 'zod';
 
 import { calendarDateSchema, type CalendarDate } from '@/domain/calendar';
@@ -29,7 +30,8 @@ const MAX_BACKUP_BYTES = MAX_BACKUP_MEGABYTES * 1_000_000;
 const BACKUP_FORMAT_NAME = 'spellcomb-backup';
 const BACKUP_VERSION = 1;
 
-const headerSchema = z.object({ format: z.literal(BACKUP_FORMAT_NAME), version: z.int() });
+const formatSchema = z.object({ format: z.literal(BACKUP_FORMAT_NAME) });
+const versionSchema = z.object({ version: z.int().min(1) });
 
 /** Each document keeps its own version, so a restore runs the same migrations as a launch. */
 const bodySchema = z.object({
@@ -81,8 +83,26 @@ export async function createBackupText(
   return new TextEncoder().encode(text).length > MAX_BACKUP_BYTES ? undefined : text;
 }
 
+function hasDuplicates(ids: string[]): boolean {
+  return new Set(ids).size < ids.length;
+}
+
+/** Tests that IDs are unique, and that each ID in use names a profile or word of the backup. */
+function isConsistent({ device, lists }: Pick<Documents, 'device' | 'lists'>): boolean {
+  const { activeId, identities } = device.profileIndex;
+  const profileIds: string[] = identities.map(({ id }) => id);
+  const assignedIds = lists.wordLists.flatMap((list) => list.profileIds ?? []);
+  const listIds = lists.wordLists.map(({ id }) => id);
+  const wordIds = lists.wordLists.flatMap((list) => list.wordIds);
+  return (
+    ![profileIds, listIds, wordIds].some(hasDuplicates) &&
+    [activeId, ...assignedIds].every((id) => profileIds.includes(id)) &&
+    wordIds.every((id) => lists.wordsById[id]?.id === id)
+  );
+}
+
 function parseBackup(content: unknown): Backup {
-  const { version } = headerSchema.parse(content);
+  const { version } = versionSchema.parse(content);
   if (version > BACKUP_VERSION) throw new NewerVersionError(`Unknown backup version ${version}`);
 
   const body = bodySchema.parse(content);
@@ -91,11 +111,15 @@ function parseBackup(content: unknown): Backup {
     entitlement: FREE_ENTITLEMENT,
     audioCache: [],
   });
+  const lists = parseDocument(LISTS_FORMAT, body.lists);
+  if (!isConsistent({ device, lists })) throw new Error('An ID is duplicated or names no entry');
+
   const children = device.profileIndex.identities.map(({ id }) => ({
     id,
     child: parseDocument(getChildFormat(id), body.children[id]),
   }));
-  return { ...body, device, children, lists: parseDocument(LISTS_FORMAT, body.lists) };
+  const recordings = pick(body.recordings, selectRecordingFiles({ lists }));
+  return { date: body.date, device, lists, children, recordings };
 }
 
 /** Validates the whole `file`, and changes nothing. */
@@ -107,7 +131,10 @@ export async function readBackup(
   const text = await file.readText().catch(() => '');
   if (!text.includes(`"${BACKUP_FORMAT_NAME}"`)) return { error: 'foreign' };
   try {
-    return { backup: parseBackup(JSON.parse(text.trim())) };
+    // `trim` also removes a byte order mark.
+    const content: unknown = JSON.parse(text.trim());
+    if (!formatSchema.safeParse(content).success) return { error: 'foreign' };
+    return { backup: parseBackup(content) };
   } catch (error) {
     return { error: error instanceof NewerVersionError ? 'newerVersion' : 'damaged' };
   }
@@ -122,7 +149,12 @@ export function createRestoreEntries({ device }: Documents, backup: Backup): Sto
     return createStorageEntry(format, child ?? getInitialDocument(format));
   });
   return [
-    createStorageEntry(DEVICE_FORMAT, { ...device, settings, profileIndex }),
+    createStorageEntry(DEVICE_FORMAT, {
+      ...device,
+      settings,
+      profileIndex,
+      reminderError: undefined,
+    }),
     createStorageEntry(LISTS_FORMAT, backup.lists),
     ...childEntries,
   ];

@@ -62,7 +62,8 @@ export async function writeValues(
     rows.push([key, `chunks:${generation}:${chunks.length}`]);
   }
   await storage.multiSet(rows);
-  if (obsoleteKeys.length > 0) await storage.multiRemove(obsoleteKeys);
+  // The new values are already saved. A leftover chunk is never read, and its key is reused.
+  if (obsoleteKeys.length > 0) await storage.multiRemove(obsoleteKeys).catch(() => undefined);
 }
 
 /** Moves the row and chunks of `key` to `newKey` without interpreting them. */

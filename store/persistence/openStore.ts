@@ -3,8 +3,9 @@ import { createTransform, persistReducer, persistStore, type Storage } from 'red
 
 import type { Services } from '@/services/types';
 
-import { createStore, type AppStore } from '../createStore';
+import { createStore, type AppStore, type Documents } from '../createStore';
 import { dayStarted } from '../events';
+import type { StorageEntry } from './chunkedStorage';
 import {
   DEVICE_FORMAT,
   getChildFormat,
@@ -20,8 +21,11 @@ export type PersistedStore = {
   store: AppStore;
   /** Saves every pending change. Resolves with whether that worked. */
   flush(): Promise<boolean>;
-  pauseSaving(): void;
-  resumeSaving(): void;
+  /**
+   * Saves the entries that `createEntries` derives from the state, and then stops saving. If the
+   * write fails, it resolves with `false` and the store keeps saving.
+   */
+  close(createEntries: (documents: Documents) => StorageEntry[]): Promise<boolean>;
 };
 
 /** redux-persist caches this transform's output, so only changed slices are serialised again. */
@@ -77,8 +81,8 @@ export async function openStore(services: Services): Promise<PersistedStore> {
       resolve({
         store,
         flush: () => persistor.flush().then(queue.flush),
-        pauseSaving: persistor.pause,
-        resumeSaving: persistor.persist,
+        close: (createEntries) =>
+          persistor.flush().then(() => queue.close(createEntries(store.getState()))),
       });
     });
     // Pausing until the callback keeps redux-persist from rewriting every document at launch.

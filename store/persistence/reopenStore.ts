@@ -2,9 +2,9 @@ import type { Services } from '@/services/types';
 
 import type { Documents } from '../createStore';
 import { moveValue, writeValues, type StorageEntry } from './chunkedStorage';
-import { DocumentReadError } from './documents';
+import { DEVICE_FORMAT, DocumentReadError } from './documents';
 import { openStore, type PersistedStore } from './openStore';
-import { saveFinished } from '../slices/session';
+import { recoverDeviceEntry } from './profileChanges';
 
 export type OpenResult = PersistedStore | DocumentReadError;
 
@@ -26,27 +26,15 @@ export async function reopenWithEntries(
   persistedStore: PersistedStore,
   createEntries: (documents: Documents) => StorageEntry[],
 ): Promise<OpenResult | undefined> {
-  const { store, flush, pauseSaving, resumeSaving } = persistedStore;
-  pauseSaving();
-  try {
-    if (!(await flush())) throw new Error('The open store has unsaved changes');
-    await writeValues(services.storage, createEntries(store.getState()));
-  } catch {
-    resumeSaving();
-    store.dispatch(saveFinished({ hasFailed: true }));
-    return undefined;
-  }
-  return tryOpenStore(services);
+  return (await persistedStore.close(createEntries)) ? tryOpenStore(services) : undefined;
 }
 
 /** Keeps the unreadable document under another key, and opens the store without it. */
 export async function reopenWithoutDocument(services: Services, key: string): Promise<OpenResult> {
+  const { storage, clock } = services;
   try {
-    await moveValue(
-      services.storage,
-      key,
-      `unreadable:${services.clock.getLocalTime().timestamp}:${key}`,
-    );
+    await moveValue(storage, key, `unreadable:${clock.getLocalTime().timestamp}:${key}`);
+    if (key === DEVICE_FORMAT.key) await writeValues(storage, [await recoverDeviceEntry(storage)]);
   } catch (error) {
     return new DocumentReadError(key, error);
   }
