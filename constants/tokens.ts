@@ -25,7 +25,7 @@ export const colors = {
 
   text: '#0B1220',
   textMuted: '#4A5468',
-  placeholder: '#667085',
+  placeholder: '#626C81',
   textOnDark: '#FFFFFF',
   textOnDarkMuted: '#C3CBDD',
 } as const;
@@ -36,7 +36,13 @@ export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, gutter: 20, xl: 24 };
 
 export const layout = { touchTarget: 44, buttonHeight: 56, buttonEdge: 5, maxContentWidth: 560 };
 
-export const durations = { fadeMs: 360, shakeMs: 290, countUpMs: 700, confettiMs: 2400 };
+export const durations = {
+  fadeMs: 360,
+  shakeMs: 290,
+  countUpMs: 700,
+  confettiMs: 2400,
+  doubleTapMs: 350,
+};
 
 export const fonts = {
   heading: 'BricolageGrotesque_800ExtraBold',
