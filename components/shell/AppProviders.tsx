@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { NarratorProvider } from '@/components/audio/NarratorProvider';
+import { OverlayQueueProvider } from '@/components/ui/OverlayQueueProvider';
 import type { Services } from '@/services/types';
 
 import { ServicesContext } from './ServicesContext';
@@ -13,9 +14,11 @@ export function AppProviders({ services, children }: { services: Services; child
     <ServicesContext value={services}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <StatusBar style="dark" />
-        <StoreProvider>
-          <NarratorProvider>{children}</NarratorProvider>
-        </StoreProvider>
+        <OverlayQueueProvider>
+          <StoreProvider>
+            <NarratorProvider>{children}</NarratorProvider>
+          </StoreProvider>
+        </OverlayQueueProvider>
       </SafeAreaProvider>
     </ServicesContext>
   );

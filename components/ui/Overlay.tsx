@@ -1,18 +1,35 @@
-import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
+import { NavigationContext } from 'expo-router/react-navigation';
+import { use, useEffect, useEffectEvent, type ReactNode } from 'react';
+import { Keyboard, KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, layout, radii, spacing } from '@/constants/tokens';
 
+import { FormScrollView } from './FormScrollView';
 import { SpringUpView } from './motion/SpringUpView';
+import { useIsFirstOverlay } from './OverlayQueueProvider';
 
 type OverlayProps = { placement: 'bottom' | 'center'; onClose: () => void; children: ReactNode };
 
-/** The modal surface under sheets and dialogs. It is visible while it is mounted. */
+/** The modal surface under sheets and dialogs. Mounted overlays are visible one at a time. */
 export function Overlay({ placement, onClose, children }: OverlayProps) {
   const insets = useSafeAreaInsets();
   const isSheet = placement === 'bottom';
   const bottomPadding = { paddingBottom: insets.bottom + spacing.gutter };
+  const isFirstOverlay = useIsFirstOverlay();
+  // The recovery screen has no navigator above it.
+  const navigation = use(NavigationContext);
+
+  // A modal is its own window, and would stay above a screen that a deep link opens.
+  const handleBlur = useEffectEvent(onClose);
+  useEffect(() => navigation?.addListener('blur', () => handleBlur()), [navigation]);
+
+  // `KeyboardAvoidingView` does not react to a keyboard that was open before it mounted.
+  useEffect(() => {
+    if (isFirstOverlay && Keyboard.isVisible()) Keyboard.dismiss();
+  }, [isFirstOverlay]);
+
+  if (!isFirstOverlay) return null;
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
       <KeyboardAvoidingView
@@ -26,14 +43,13 @@ export function Overlay({ placement, onClose, children }: OverlayProps) {
           style={StyleSheet.absoluteFill}
         />
         <SpringUpView style={[styles.surface, isSheet ? styles.sheet : styles.dialog]}>
-          <ScrollView
+          <FormScrollView
             bounces={false}
-            keyboardShouldPersistTaps="handled"
             onAccessibilityEscape={onClose}
             contentContainerStyle={[styles.content, isSheet && bottomPadding]}
           >
             {children}
-          </ScrollView>
+          </FormScrollView>
         </SpringUpView>
       </KeyboardAvoidingView>
     </Modal>

@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, layout, spacing } from '@/constants/tokens';
+
+import { FormScrollView } from './FormScrollView';
 
 type ScreenProps = {
   header?: ReactNode;
@@ -33,12 +35,7 @@ export function Screen({
       <View style={[styles.screen, safeArea]}>
         {header && <View style={[screenStyles.column, styles.header]}>{header}</View>}
         {isScrollable ? (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={screenStyles.content}
-          >
-            {children}
-          </ScrollView>
+          <FormScrollView contentContainerStyle={screenStyles.content}>{children}</FormScrollView>
         ) : (
           children
         )}

@@ -1,4 +1,4 @@
-import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import { act, fireEvent, renderRouter, screen, userEvent } from 'expo-router/testing-library';
 
 import { AppProviders } from '@/components/shell/AppProviders';
 import { createFakeServices } from '@/dev/fakes/fakeServices';
@@ -100,4 +100,37 @@ export async function passParentalGate() {
 /** Names each played sound by its clip key, spoken text or URI. */
 export function listPlayedSounds({ playback }) {
   return playback.playedSources.map((source) => source.key ?? source.text ?? source.uri);
+}
+
+/** Launches the app on the guarded route `path` and passes the parental gate. */
+export async function renderGatedRoute(path, options) {
+  const services = await renderApp({ path, ...options });
+  await passParentalGate();
+  return services;
+}
+
+/** Launches the app with one profile for each of `nicknames`. The last profile is active. */
+export async function renderProfiles(nicknames, path = '/') {
+  const services = createFakeServices();
+  let documents;
+  for (const [index, nickname] of nicknames.entries()) {
+    const store = createChildStore(services, { id: String(index + 1), nickname }, documents);
+    await services.storage.multiSet(exportStorageEntries(store));
+    documents = store.getState();
+  }
+  return launchApp(services, path);
+}
+
+/** Moves the app to the background and back, advancing the clock by `durationMs` in between. */
+export async function suspendApp({ clock, system }, durationMs = 0) {
+  await runAndSettle(() => system.setIsForeground(false));
+  clock.setTime(new Date(Date.parse(clock.getLocalTime().timestamp) + durationMs).toISOString());
+  await runAndSettle(() => system.setIsForeground(true));
+}
+
+/** Uses `userEvent`, because `fireEvent` finds an `onPress` prop above `pointerEvents: 'none'`. */
+export async function doubleTapControl(name) {
+  await userEvent.press(getControl(name));
+  await userEvent.press(getControl(name));
+  await advanceTime();
 }
