@@ -6,7 +6,7 @@ import { Screen } from '@/components/ui/Screen';
 
 export function ErrorScreen({ retry }: ErrorBoundaryProps) {
   return (
-    <Screen footer={<Button label="Try again" icon="refresh-cw" onPress={retry} />}>
+    <Screen footer={<Button label="Try again" icon="refresh-cw" onPress={() => void retry()} />}>
       <EmptyState
         pose="thinking"
         title="Oops, Otto got stuck"

@@ -45,6 +45,7 @@ export function RecoveryScreen({ error, onRetry, onStartAgain }: RecoveryScreenP
             label="Start again"
             variant="link"
             isSmall
+            isDisabled={status === 'loading'}
             onPress={() => setStatus('confirming')}
           />
         </>

@@ -1,4 +1,4 @@
-import { Stack } from 'expo-router';
+import { router, Stack, usePathname } from 'expo-router';
 
 import { colors } from '@/constants/tokens';
 import { useAppSelector } from '@/store/hooks';
@@ -6,10 +6,20 @@ import { selectActiveIdentity } from '@/store/selectors/base';
 
 import { SaveFailureBanner } from './SaveFailureBanner';
 import { useDeviceSync } from './useDeviceSync';
+import { useHardwareBack } from './useHardwareBack';
 
 export function RootLayout() {
   const hasProfile = useAppSelector((state) => selectActiveIdentity(state) !== undefined);
+  const isHome = usePathname() === '/';
   useDeviceSync();
+
+  // A deep link leaves no screen beneath its own, so the default action would close the app.
+  useHardwareBack(() => {
+    if (!hasProfile || isHome || router.canGoBack()) return false;
+    router.replace('/');
+    return true;
+  });
+
   return (
     <>
       <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.page } }}>

@@ -1,7 +1,8 @@
 import { hide as hideSplashScreen } from 'expo-splash-screen';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { Provider } from 'react-redux';
 
+import type { ProfileId } from '@/domain/profileIndex';
 import { DocumentReadError } from '@/store/persistence/documents';
 import {
   reopenWithEntries,
@@ -9,6 +10,7 @@ import {
   tryOpenStore,
   type OpenResult,
 } from '@/store/persistence/reopenStore';
+import { selectProfileId } from '@/store/selectors/base';
 
 import { PersistenceContext, type Persistence } from './PersistenceContext';
 import { RecoveryScreen } from './RecoveryScreen';
@@ -17,6 +19,8 @@ import { useServices } from './ServicesContext';
 export function StoreProvider({ children }: { children: ReactNode }) {
   const services = useServices();
   const [result, setResult] = useState<OpenResult>();
+  const [previousProfileId, setPreviousProfileId] = useState<ProfileId>();
+  const isReopening = useRef(false);
 
   useEffect(() => {
     void tryOpenStore(services).then(setResult);
@@ -31,6 +35,7 @@ export function StoreProvider({ children }: { children: ReactNode }) {
   if (result instanceof DocumentReadError) {
     return (
       <RecoveryScreen
+        key={result.key}
         error={result}
         onRetry={() => tryOpenStore(services).then(setResult)}
         onStartAgain={() => reopenWithoutDocument(services, result.key).then(setResult)}
@@ -39,11 +44,19 @@ export function StoreProvider({ children }: { children: ReactNode }) {
   }
 
   const persistence: Persistence = {
+    previousProfileId,
     flush: result.flush,
     async replaceDocuments(createEntries) {
-      const reopenResult = await reopenWithEntries(services, result, createEntries);
-      if (reopenResult) setResult(reopenResult);
-      return reopenResult !== undefined;
+      // An overlapping call would overwrite the new documents with those of the closed store.
+      if (isReopening.current) return false;
+      isReopening.current = true;
+      const reopenResult = await reopenWithEntries(services, result, createEntries).finally(() => {
+        isReopening.current = false;
+      });
+      if (!reopenResult) return false;
+      setPreviousProfileId(selectProfileId(result.store.getState()));
+      setResult(reopenResult);
+      return true;
     },
   };
   return (
