@@ -1,51 +1,53 @@
-import { Stack, useFocusEffect } from 'expo-router';
-import { useCallback, useRef, useState } from 'react';
+import { router, Stack, useIsFocused, useNavigation } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
 import { Otto } from '@/components/mascot/Otto';
-import { navigateBack } from '@/components/shell/navigation';
-import { useForegroundListener } from '@/components/shell/useForegroundListener';
+import { useHardwareBack } from '@/components/shell/useHardwareBack';
 import { Card } from '@/components/ui/Card';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { useLayoutMetrics } from '@/components/ui/useLayoutMetrics';
 
 import { ParentalGate } from './ParentalGate';
-import { SystemDialogContext, type RunSystemDialog } from './SystemDialogContext';
+import { SystemDialogContext } from './SystemDialogContext';
+import { useGateLock } from './useGateLock';
 
 /** Shows the parental gate in place of every route of its group, so that no link can skip it. */
 export function GatedLayout() {
-  const [isUnlocked, setIsUnlocked] = useState(false);
-  const openDialogCount = useRef(0);
+  const navigation = useNavigation();
+  const { isUnlocked, unlockGate, runSystemDialog } = useGateLock();
 
-  useFocusEffect(useCallback(() => () => setIsUnlocked(false), []));
-  useForegroundListener((isForeground) => {
-    if (!isForeground && openDialogCount.current === 0) setIsUnlocked(false);
-  });
-
-  const runSystemDialog = useCallback<RunSystemDialog>((task) => {
-    openDialogCount.current += 1;
-    return task().finally(() => {
-      openDialogCount.current -= 1;
-    });
-  }, []);
+  /** Closes the whole group, because each screen beneath would show the gate again. */
+  function leaveGroup(): void {
+    if (navigation.canGoBack()) navigation.goBack();
+    else router.replace('/');
+  }
 
   return (
     <SystemDialogContext value={runSystemDialog}>
       <Stack
         screenOptions={{ headerShown: false }}
         screenLayout={({ children }) =>
-          isUnlocked ? children : <GateScreen onPass={() => setIsUnlocked(true)} />
+          isUnlocked ? children : <GateScreen onPass={unlockGate} onBack={leaveGroup} />
         }
       />
     </SystemDialogContext>
   );
 }
 
-function GateScreen({ onPass }: { onPass: () => void }) {
+function GateScreen({ onPass, onBack }: { onPass: () => void; onBack: () => void }) {
   const { isShort } = useLayoutMetrics();
+  const isFocused = useIsFocused();
+
+  useHardwareBack(() => {
+    if (isFocused) onBack();
+    return isFocused;
+  });
+
+  // A covered screen would announce a different question to the screen reader.
+  if (!isFocused) return null;
   return (
-    <Screen header={<ScreenHeader title="Grown-up check" onBack={navigateBack} />}>
+    <Screen header={<ScreenHeader title="Grown-up check" onBack={onBack} />}>
       <View style={styles.mascot}>
         <Otto pose="thinking" size={isShort ? 76 : 190} />
       </View>
