@@ -1,6 +1,8 @@
+import { ContinueButton } from '@/components/round/RoundPanel';
 import { Button } from '@/components/ui/Button';
 import { Column, Row } from '@/components/ui/Flex';
 import { Text } from '@/components/ui/Text';
+import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { useLayoutMetrics } from '@/components/ui/useLayoutMetrics';
 import { colors, spacing } from '@/constants/tokens';
 import { formatCount } from '@/domain/format';
@@ -46,29 +48,28 @@ export function EditorFooter({
   const warning = nameError ?? rowWarning;
   return (
     <>
-      {warning !== undefined && (
-        <Text variant="small" color={colors.miss.text} isCentered>
-          {warning}
-        </Text>
-      )}
+      {warning !== undefined && <SaveWarning message={warning} />}
       <Row gap={spacing.sm}>
-        <Button
+        <ContinueButton
           label="Save"
           variant="soft"
-          isSmall={isShort}
           isDisabled={isDisabled}
           onPress={onSave}
           style={{ paddingHorizontal: spacing.xl }}
         />
         <Column isFlexible>
-          <Button
-            label="Practice this list"
-            isSmall={isShort}
-            isDisabled={isDisabled}
-            onPress={onPractice}
-          />
+          <ContinueButton label="Practice this list" isDisabled={isDisabled} onPress={onPractice} />
         </Column>
       </Row>
     </>
+  );
+}
+
+function SaveWarning({ message }: { message: string }) {
+  useAnnouncement(message);
+  return (
+    <Text variant="small" color={colors.miss.text} isCentered>
+      {message}
+    </Text>
   );
 }

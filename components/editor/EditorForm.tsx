@@ -55,7 +55,7 @@ export function EditorForm({ draft, validRows, dispatchDraft, onSuggest }: Edito
               variant="soft"
               isSmall
               isLoading={suggestionStatus === 'loading'}
-              onPress={suggestAllDefinitions}
+              onPress={() => void suggestAllDefinitions()}
             />
           )}
         </Row>

@@ -43,8 +43,10 @@ export function TestDateSheet({ selectedDate, onSelect, onClose }: TestDateSheet
             isSelected={date === selectedDate}
             onPress={() => selectDate(date)}
           >
-            <Text variant="bodyStrong">{date === today ? 'Today' : formatDate(date, 'ddd')}</Text>
-            <Text variant="small" color={colors.textMuted}>
+            <Text variant="bodyStrong" maxFontSizeMultiplier={1.3}>
+              {date === today ? 'Today' : formatDate(date, 'ddd')}
+            </Text>
+            <Text variant="small" color={colors.textMuted} maxFontSizeMultiplier={1.3}>
               {formatDate(date, 'MMM D')}
             </Text>
           </OptionTile>

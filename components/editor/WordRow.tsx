@@ -23,10 +23,10 @@ type WordRowProps = WordRowHandlers & {
   row: DraftRow;
   number: number;
   error: RowError | undefined;
-  onFocusChange: (rowId: number | undefined) => void;
 };
 
 const MAX_LARGE_WORD_LENGTH = 14;
+const INPUT_PROPS = { placeholderTextColor: colors.placeholder, maxFontSizeMultiplier: 1.5 };
 
 export const WordRow = memo(function WordRow({
   row,
@@ -35,26 +35,21 @@ export const WordRow = memo(function WordRow({
   dispatchDraft,
   onSuggest,
   onOpen,
-  onFocusChange,
 }: WordRowProps) {
   const { id, text, definition = '' } = row;
   const isWordValid = !validateWord(text);
-  const inputProps = {
-    placeholderTextColor: colors.placeholder,
-    maxFontSizeMultiplier: 1.5,
-    onFocus: () => onFocusChange(id),
-    onBlur: () => onFocusChange(undefined),
-  };
+
   return (
     <Card color={error && error !== 'empty' ? colors.miss.soft : colors.card} style={styles.card}>
       <Row gap={0}>
         <TextInput
-          {...inputProps}
+          {...INPUT_PROPS}
           aria-label={`Word ${number}`}
           placeholder="word"
           value={text}
           onChangeText={(newText) => dispatchDraft(draftActions.rowChanged({ id, text: newText }))}
-          autoFocus={text === ''}
+          autoFocus={row.shouldAutoFocus}
+          onFocus={() => dispatchDraft(draftActions.rowFocused(id))}
           autoCapitalize="none"
           autoCorrect={false}
           spellCheck
@@ -83,7 +78,7 @@ export const WordRow = memo(function WordRow({
       {(isWordValid || definition !== '') && (
         <Row gap={0}>
           <TextInput
-            {...inputProps}
+            {...INPUT_PROPS}
             aria-label={`Definition ${number}`}
             placeholder="Definition (optional)"
             value={definition}
@@ -102,7 +97,7 @@ export const WordRow = memo(function WordRow({
               variant="link"
               isSmall
               isLoading={row.suggestionStatus === 'loading'}
-              onPress={() => onSuggest([row])}
+              onPress={() => void onSuggest([row])}
             />
           )}
         </Row>

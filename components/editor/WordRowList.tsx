@@ -1,9 +1,9 @@
-import noop from 'lodash/noop';
-import { useCallback, useRef, type ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { FlatList } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { screenStyles } from '@/components/ui/Screen';
+import { useFocusedInputScroll } from '@/components/ui/useFocusedInputScroll';
 import type { RowError } from '@/domain/rowValidation';
 
 import { draftActions, type DraftRow } from './listDraft';
@@ -18,17 +18,9 @@ type WordRowListProps = WordRowHandlers & {
 
 export function WordRowList({ rows, errors, children, ...handlers }: WordRowListProps) {
   const listRef = useRef<FlatList<DraftRow>>(null);
-  const focusedRowId = useRef<number>(undefined);
-
-  const trackFocus = useCallback((rowId: number | undefined) => {
-    focusedRowId.current = rowId;
-  }, []);
-
-  /** The list shrinks when the keyboard opens, which could hide the row being edited. */
-  function revealFocusedRow(): void {
-    const index = rows.findIndex(({ id }) => id === focusedRowId.current);
-    if (index !== -1) listRef.current?.scrollToIndex({ index, viewPosition: 0.5 });
-  }
+  const scrollProps = useFocusedInputScroll((offset) =>
+    listRef.current?.scrollToOffset({ offset }),
+  );
 
   return (
     <FlatList
@@ -40,7 +32,7 @@ export function WordRowList({ rows, errors, children, ...handlers }: WordRowList
           row={item}
           number={index + 1}
           error={errors[index]}
-          onFocusChange={trackFocus}
+
           {...handlers}
         />
       )}
@@ -54,8 +46,7 @@ export function WordRowList({ rows, errors, children, ...handlers }: WordRowList
           onPress={() => handlers.dispatchDraft(draftActions.rowAdded())}
         />
       }
-      onLayout={revealFocusedRow}
-      onScrollToIndexFailed={noop}
+      {...scrollProps}
       // Clipping a focused text field closes the keyboard on Android.
       removeClippedSubviews={false}
       windowSize={7}

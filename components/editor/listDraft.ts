@@ -12,6 +12,8 @@ import type { ListContent } from '@/store/thunks/lists';
 
 export type DraftRow = WordContent & {
   id: number;
+  /** Cleared on focus, so that a virtualised row does not take the focus when it remounts. */
+  shouldAutoFocus?: boolean;
   suggestionStatus?: 'loading' | 'notFound' | 'unreachable';
 };
 
@@ -103,8 +105,12 @@ const listDraftSlice = createSlice({
       insertWords(draft, draft.skippedLines.splice(lineIndex, 1).flatMap(splitLine));
     },
     rowAdded(draft) {
-      draft.rows.push({ id: draft.nextRowId, text: '' });
+      draft.rows.push({ id: draft.nextRowId, text: '', shouldAutoFocus: true });
       draft.nextRowId += 1;
+    },
+    rowFocused(draft, { payload: rowId }: PayloadAction<number>) {
+      const row = draft.rows.find(({ id }) => id === rowId);
+      if (row) delete row.shouldAutoFocus;
     },
     rowChanged(draft, { payload }: PayloadAction<Partial<WordContent> & { id: number }>) {
       const row = draft.rows.find(({ id }) => id === payload.id);

@@ -1,5 +1,5 @@
 import chunk from 'lodash/chunk';
-import { useCallback } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
 
 import { useServices } from '@/components/shell/ServicesContext';
 import { findBuiltInWord } from '@/data/builtInWords';
@@ -15,6 +15,15 @@ export type SuggestDefinitions = (rows: DraftRow[]) => Promise<boolean>;
 
 export function useDefinitionSuggestions(dispatchDraft: DraftDispatch): SuggestDefinitions {
   const { api } = useServices();
+  const isMounted = useRef(true);
+
+  useEffect(() => {
+    isMounted.current = true;
+    return () => {
+      isMounted.current = false;
+    };
+  }, []);
+
   return useCallback(
     async (rows) => {
       async function suggestDefinition(row: DraftRow): Promise<DefinitionResult> {
@@ -29,6 +38,7 @@ export function useDefinitionSuggestions(dispatchDraft: DraftDispatch): SuggestD
       }
 
       for (const batch of chunk(rows, CONCURRENT_REQUEST_COUNT)) {
+        if (!isMounted.current) break;
         const results = await Promise.all(batch.map(suggestDefinition));
         if (results.some(({ status }) => status === 'unreachable')) return false;
       }

@@ -41,6 +41,7 @@ export function useWordRecorder(onRecorded: (fileName: string) => void): WordRec
     narrator.stop();
     setStatus('busy');
     if (!(await recorder.requestPermission())) return 'denied';
+    if (!isMounted.current) return 'idle';
     await recorder.start();
     setStatus('recording');
     await waitForStop();
@@ -60,7 +61,7 @@ export function useWordRecorder(onRecorded: (fileName: string) => void): WordRec
 
   return {
     status,
-    startRecording: () => recordWord().then(setStatus, () => setStatus('failed')),
+    startRecording: () => void recordWord().then(setStatus, () => setStatus('failed')),
     stopRecording,
   };
 }
