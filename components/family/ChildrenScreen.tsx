@@ -37,7 +37,11 @@ export function ChildrenScreen() {
       header={<ScreenHeader title="Children" onBack={navigateBack} />}
       footer={
         unusedId && (
-          <Button label="Add a child" icon="user-plus" onPress={() => switchProfile(unusedId)} />
+          <Button
+            label="Add a child"
+            icon="user-plus"
+            onPress={() => void switchProfile(unusedId)}
+          />
         )
       }
     >

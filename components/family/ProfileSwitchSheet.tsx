@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 
 import { BottomSheet } from '@/components/ui/BottomSheet';
 import { Button } from '@/components/ui/Button';
+import { CardGrid } from '@/components/ui/CardGrid';
 import { Grid } from '@/components/ui/Grid';
 import { OptionTile } from '@/components/ui/OptionCard';
 import { Text } from '@/components/ui/Text';
@@ -42,7 +43,7 @@ export function ProfileSwitchSheet({ onClose }: { onClose: () => void }) {
           </OptionTile>
         ))}
       </Grid>
-      <Grid columnCount={2}>
+      <CardGrid>
         <Button
           label="Children"
           icon="user-plus"
@@ -57,7 +58,7 @@ export function ProfileSwitchSheet({ onClose }: { onClose: () => void }) {
           isSmall
           onPress={() => openGatedScreen('/settings')}
         />
-      </Grid>
+      </CardGrid>
     </BottomSheet>
   );
 }

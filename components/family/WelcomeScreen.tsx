@@ -4,6 +4,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { useSpokenPhrase } from '@/components/audio/NarratorProvider';
 import { Otto } from '@/components/mascot/Otto';
+import { ContinueButton } from '@/components/round/RoundPanel';
+import { usePersistence } from '@/components/shell/PersistenceContext';
+import { useHardwareBack } from '@/components/shell/useHardwareBack';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/MascotMessage';
 import { OptionCard } from '@/components/ui/OptionCard';
@@ -71,9 +74,10 @@ const AGE_GROUPS: [AgeGroup, ...AgeGroup[]] = [
 
 export function WelcomeScreen() {
   const identity = useAppSelector(selectActiveIdentity);
-  const [newProfileId] = useState(useAppSelector(selectProfileId));
+  const profileId = useAppSelector(selectProfileId);
+  const [newProfileId] = useState(identity ? undefined : profileId);
   if (!identity) return <SetupSteps />;
-  // Cancelling the setup of a further child switches back to an existing one.
+  // An existing child is active after a cancelled setup, or when a deep link opens this route.
   return identity.id === newProfileId ? <ReadyStep /> : <Redirect href="/" />;
 }
 
@@ -81,6 +85,7 @@ function SetupSteps() {
   const { isShort } = useLayoutMetrics();
   const dispatch = useAppDispatch();
   const switchProfile = useSwitchProfile();
+  const { previousProfileId } = usePersistence();
   const siblings = useAppSelector(selectIdentities);
   const [identity, setIdentity] = useState<ProfileIdentity>({
     id: useAppSelector(selectProfileId),
@@ -95,10 +100,17 @@ function SetupSteps() {
   );
   useSpokenPhrase(step);
 
-  async function leaveAvatarStep(): Promise<void> {
-    if (!siblings[0]) setStep('welcome');
-    else await switchProfile(siblings[0].id);
+  /** Returns false on the first step, which has nothing before it. */
+  function leaveStep(): boolean {
+    if (step === 'welcome') return false;
+    const previousSibling = siblings.find(({ id }) => id === previousProfileId) ?? siblings[0];
+    if (step === 'chooseAge') setStep('chooseAvatar');
+    else if (previousSibling) void switchProfile(previousSibling.id);
+    else setStep('welcome');
+    return true;
   }
+
+  useHardwareBack(leaveStep);
 
   if (step === 'welcome') {
     return (
@@ -121,10 +133,18 @@ function SetupSteps() {
   if (step === 'chooseAvatar') {
     return (
       <Screen
+        key={step}
         header={
-          <ScreenHeader title="Pick your picture" subtitle="Step 1 of 2" onBack={leaveAvatarStep} />
+          <ScreenHeader title="Pick your picture" subtitle="Step 1 of 2" onBack={leaveStep} />
         }
-        footer={<Button label="Next" icon="arrow-right" onPress={() => setStep('chooseAge')} />}
+        footer={
+          <ContinueButton
+            label="Next"
+            isSmall={false}
+            icon="arrow-right"
+            onPress={() => setStep('chooseAge')}
+          />
+        }
       >
         <View style={styles.preview}>
           <AvatarImage avatar={identity.avatar} size={isShort ? 56 : 160} />
@@ -136,16 +156,12 @@ function SetupSteps() {
   const { level, answerMode } = ageGroup;
   return (
     <Screen
-      header={
-        <ScreenHeader
-          title="How old are you?"
-          subtitle="Step 2 of 2"
-          onBack={() => setStep('chooseAvatar')}
-        />
-      }
+      key={step}
+      header={<ScreenHeader title="How old are you?" subtitle="Step 2 of 2" onBack={leaveStep} />}
       footer={
-        <Button
+        <ContinueButton
           label="Next"
+          isSmall={false}
           icon="arrow-right"
           onPress={() => dispatch(profileCreated({ identity, level, answerMode }))}
         />
