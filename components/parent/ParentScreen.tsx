@@ -4,8 +4,8 @@ import { useState } from 'react';
 import { AvatarImage } from '@/components/family/AvatarImage';
 import { ProfileSwitchSheet } from '@/components/family/ProfileSwitchSheet';
 import { navigateBack } from '@/components/shell/navigation';
+import { CardGrid } from '@/components/ui/CardGrid';
 import { Row } from '@/components/ui/Flex';
-import { Grid } from '@/components/ui/Grid';
 import { IconButton } from '@/components/ui/IconButton';
 import { ScoreCard } from '@/components/ui/ScoreCard';
 import { Screen } from '@/components/ui/Screen';
@@ -66,12 +66,12 @@ export function ParentScreen() {
           subtitle="Results appear here after the next round."
         />
       )}
-      <Grid columnCount={2} gap={spacing.sm}>
+      <CardGrid gap={spacing.sm}>
         <StatTile label="Words asked" value={countAsked(totals)} />
         <StatTile label="Words correct" value={countCorrect(totals)} />
         <StatTile label="Best run" value={bestRun} />
         <StatTile label="Perfect streak" value={perfectStreak} />
-      </Grid>
+      </CardGrid>
       <Text variant="small" color={colors.textMuted} isCentered>
         Best run counts first tries in a row. Perfect streak counts rounds in a row with no miss.
       </Text>

@@ -60,7 +60,7 @@ export function usePurchaseFlow(): PurchaseFlow {
   return {
     notice: displayedStatus && PURCHASE_NOTICES[displayedStatus],
     isWaiting: status === 'waiting',
-    purchase: (plan) => runRequest(purchasePlan(plan)),
-    restore: () => runRequest(restorePurchases()),
+    purchase: (plan) => void runRequest(purchasePlan(plan)),
+    restore: () => void runRequest(restorePurchases()),
   };
 }

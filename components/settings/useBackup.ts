@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import difference from 'lodash/difference';
+import { useRef, useState } from 'react';
 
 import { useSystemDialog } from '@/components/gate/SystemDialogContext';
 import { usePersistence } from '@/components/shell/PersistenceContext';
@@ -34,6 +35,7 @@ export function useBackup(): BackupFlow {
   const runSystemDialog = useSystemDialog();
   const [status, setStatus] = useState<BackupStatus>();
   const [pendingBackup, setPendingBackup] = useState<Backup>();
+  const isTaskRunning = useRef(false);
   const { sharing, recordingFiles } = services;
 
   async function exportBackup(): Promise<BackupStatus | undefined> {
@@ -54,26 +56,42 @@ export function useBackup(): BackupFlow {
     return undefined;
   }
 
-  async function restoreBackup(backup: Backup): Promise<BackupStatus> {
-    setPendingBackup(undefined);
-    const obsoleteFiles = selectRecordingFiles(store.getState()).filter(
-      (fileName) => !(fileName in backup.recordings),
-    );
+  async function writeBackup(backup: Backup): Promise<boolean> {
     for (const [fileName, content] of Object.entries(backup.recordings))
       recordingFiles.writeBase64(fileName, content);
-    if (!(await replaceDocuments((documents) => createRestoreEntries(documents, backup))))
-      return 'restoreFailed';
-    for (const fileName of obsoleteFiles) recordingFiles.deleteFile(fileName);
-    return 'restored';
+    return replaceDocuments((documents) => createRestoreEntries(documents, backup));
+  }
+
+  async function restoreBackup(backup: Backup): Promise<BackupStatus> {
+    setPendingBackup(undefined);
+    const currentFiles = selectRecordingFiles(store.getState());
+    const backupFiles = Object.keys(backup.recordings);
+    const isRestored = await writeBackup(backup).catch(() => false);
+    const unusedFiles = isRestored
+      ? difference(currentFiles, backupFiles)
+      : difference(backupFiles, currentFiles);
+    for (const fileName of unusedFiles) recordingFiles.deleteFile(fileName);
+    return isRestored ? 'restored' : 'restoreFailed';
+  }
+
+  /** Ignores an overlapping call, because the system rejects a second share sheet or file picker. */
+  async function runTask(
+    task: () => Promise<BackupStatus | undefined>,
+    failureStatus: BackupStatus,
+  ): Promise<void> {
+    if (isTaskRunning.current) return;
+    isTaskRunning.current = true;
+    setStatus(undefined);
+    setStatus(await task().catch(() => failureStatus));
+    isTaskRunning.current = false;
   }
 
   return {
     status,
     pendingBackup,
-    exportBackup: () => exportBackup().then(setStatus, () => setStatus('exportFailed')),
-    pickBackup: () => pickBackup().then(setStatus, () => setStatus('restoreFailed')),
-    restoreBackup: (backup) =>
-      restoreBackup(backup).then(setStatus, () => setStatus('restoreFailed')),
+    exportBackup: () => void runTask(exportBackup, 'exportFailed'),
+    pickBackup: () => void runTask(pickBackup, 'restoreFailed'),
+    restoreBackup: (backup) => void runTask(() => restoreBackup(backup), 'restoreFailed'),
     cancelRestore: () => setPendingBackup(undefined),
   };
 }
