@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 
 import { NumberShortcuts, ShortcutCard } from '@/components/practice/ShortcutCard';
 import { CelebrationDialog } from '@/components/rewards/CelebrationDialog';
-import { Grid } from '@/components/ui/Grid';
+import { CardGrid } from '@/components/ui/CardGrid';
 import { FadeInView } from '@/components/ui/motion/FadeInView';
 import { RowCard } from '@/components/ui/RowCard';
 import { Screen } from '@/components/ui/Screen';
@@ -35,7 +35,7 @@ export function HomeScreen() {
         <CurrentListCard />
         <DailyWordCard />
         <QuestsCard />
-        <Grid columnCount={2}>
+        <CardGrid>
           <ShortcutCard
             picture="ladder"
             title="Levels"
@@ -48,7 +48,7 @@ export function HomeScreen() {
             subtitle="Tricky words"
             onPress={() => router.navigate('/coach-focus')}
           />
-        </Grid>
+        </CardGrid>
         <NumberShortcuts />
       </FadeInView>
       <CelebrationDialog />

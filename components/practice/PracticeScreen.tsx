@@ -3,8 +3,8 @@ import { router } from 'expo-router';
 import { Otto } from '@/components/mascot/Otto';
 import { useStartRound } from '@/components/round/useStartRound';
 import { TouchableCard } from '@/components/ui/Card';
+import { CardGrid } from '@/components/ui/CardGrid';
 import { Column, Row } from '@/components/ui/Flex';
-import { Grid } from '@/components/ui/Grid';
 import { Icon } from '@/components/ui/Icon';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
@@ -40,7 +40,7 @@ export function PracticeScreen() {
       <CoachFocusCard />
       <NumberShortcuts />
       <SectionHeader title="Levels" detail={`You're on level ${profile.level}`} />
-      <Grid columnCount={2}>
+      <CardGrid>
         {LEVELS.map(({ level, name, picture }) => (
           <WordSetCard
             key={level}
@@ -52,9 +52,9 @@ export function PracticeScreen() {
             onPress={() => startRound({ kind: 'level', level })}
           />
         ))}
-      </Grid>
+      </CardGrid>
       <SectionHeader title="Word packs" />
-      <Grid columnCount={2}>
+      <CardGrid>
         {WORD_PACKS.map((pack) => (
           <WordSetCard
             key={pack.id}
@@ -65,7 +65,7 @@ export function PracticeScreen() {
             onPress={() => startRound({ kind: 'pack', pack })}
           />
         ))}
-      </Grid>
+      </CardGrid>
     </Screen>
   );
 }

@@ -2,8 +2,8 @@ import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
 
 import { TouchableCard } from '@/components/ui/Card';
+import { CardGrid } from '@/components/ui/CardGrid';
 import { Column } from '@/components/ui/Flex';
-import { Grid } from '@/components/ui/Grid';
 import { Picture } from '@/components/ui/Picture';
 import { Text } from '@/components/ui/Text';
 import { useLayoutMetrics } from '@/components/ui/useLayoutMetrics';
@@ -38,7 +38,7 @@ export function ShortcutCard({ picture, title, subtitle, onPress }: ShortcutCard
 
 export function NumberShortcuts() {
   return (
-    <Grid columnCount={2}>
+    <CardGrid>
       <ShortcutCard
         picture="numbers"
         title="Number Bee"
@@ -51,7 +51,7 @@ export function NumberShortcuts() {
         subtitle="Spell answers"
         onPress={() => router.navigate('/math-bee')}
       />
-    </Grid>
+    </CardGrid>
   );
 }
 

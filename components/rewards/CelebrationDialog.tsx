@@ -61,22 +61,27 @@ function describeCelebration(celebration: Celebration): CelebrationContent {
 
 /** Shows each pending celebration in turn. */
 export function CelebrationDialog() {
+  const dispatch = useAppDispatch();
   const celebration = useAppSelector(selectPendingCelebration);
   const isFocused = useIsFocused();
-  return celebration && isFocused ? <CelebrationOverlay celebration={celebration} /> : null;
+  if (!celebration || !isFocused) return null;
+
+  const dismissCelebration = () => dispatch(celebrationSeen(celebration));
+  return (
+    <Overlay placement="center" onClose={dismissCelebration}>
+      <CelebrationMessage celebration={celebration} onDismiss={dismissCelebration} />
+    </Overlay>
+  );
 }
 
-function CelebrationOverlay({ celebration }: { celebration: Celebration }) {
-  const dispatch = useAppDispatch();
+type CelebrationMessageProps = { celebration: Celebration; onDismiss: () => void };
+
+function CelebrationMessage({ celebration, onDismiss }: CelebrationMessageProps) {
   const { heading, title, message, emblem, phrase } = describeCelebration(celebration);
   useSpokenPhrase(phrase, 'reward');
 
-  function dismissCelebration(): void {
-    dispatch(celebrationSeen(celebration));
-  }
-
   return (
-    <Overlay placement="center" onClose={dismissCelebration}>
+    <>
       <Row gap={0} style={styles.artwork}>
         <Otto pose="cheering" size={140} />
         <PulseView maxScale={1.07}>
@@ -94,9 +99,9 @@ function CelebrationOverlay({ celebration }: { celebration: Celebration }) {
           {message}
         </Text>
       </Column>
-      <Button label="Yay!" icon="thumbs-up" onPress={dismissCelebration} />
+      <Button label="Yay!" icon="thumbs-up" onPress={onDismiss} />
       <Confetti key={title} />
-    </Overlay>
+    </>
   );
 }
 

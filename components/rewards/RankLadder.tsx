@@ -9,6 +9,12 @@ import { RANKS, type Rank } from '@/domain/ranks';
 
 import { Emblem, RANK_EMBLEMS } from './Emblem';
 
+function describeRank(rank: Rank, currentRank: Rank): string {
+  const requirement = `${rank.name}, ${rank.minHoney} honey`;
+  if (rank === currentRank) return `${requirement}, you are here`;
+  return `${requirement}, ${rank.minHoney < currentRank.minHoney ? 'reached' : 'locked'}`;
+}
+
 export function RankLadder({ currentRank }: { currentRank: Rank }) {
   return (
     <RowGroup>
@@ -16,6 +22,7 @@ export function RankLadder({ currentRank }: { currentRank: Rank }) {
         <Row
           key={rank.name}
           accessible
+          aria-label={describeRank(rank, currentRank)}
           style={[styles.row, rank === currentRank && styles.currentRow]}
         >
           <Emblem {...RANK_EMBLEMS[rank.name]} width={42} />
