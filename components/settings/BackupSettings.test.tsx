@@ -4,8 +4,10 @@ import { FAKE_RECORDING } from '@/dev/fakes/fakeRecorder';
 import { addList } from '@/dev/scenarios/simulation';
 import {
   doubleTapControl,
+  passParentalGate,
   readSavedState,
   renderGatedRoute,
+  renderProfiles,
   tapControls,
 } from '@/test/helpers/renderApp';
 
@@ -76,4 +78,14 @@ it('opens one file picker on a double tap', async () => {
   await doubleTapControl('Restore a backup');
 
   expect(sharing.pickFile).toHaveBeenCalledTimes(1);
+});
+
+it("names the cause when a sibling's unreadable document prevents a backup", async () => {
+  const { storage } = await renderProfiles(['One', 'Two'], '/settings');
+  await storage.multiSet([['profile:1', '{"truncated']]);
+  await passParentalGate();
+
+  await tapControls('Save a backup');
+
+  expect(screen.getByText(/One child's progress can't be read/)).toBeVisible();
 });

@@ -17,6 +17,8 @@ const ERROR_MESSAGES: Record<Exclude<BackupStatus, 'restored'>, string> = {
   newerVersion: 'That backup is from a newer Spellcomb. Update the app, then try again.',
   tooLarge: `That file is over ${MAX_BACKUP_MEGABYTES} MB, too large for a backup. Nothing was changed.`,
   exportTooLarge: `The backup would be over ${MAX_BACKUP_MEGABYTES} MB. Delete some old lists with recordings first.`,
+  exportUnreadable:
+    "One child's progress can't be read. Switch to that child to repair it, then try again.",
   exportFailed: "The backup couldn't be made. Check that this device has free space.",
   restoreFailed: "The backup couldn't be restored. Check that this device has free space.",
 };

@@ -39,7 +39,7 @@ export function ReminderSettings() {
         <Notice
           tone="honey"
           icon="bell-off"
-          message="The reminder is off because notifications are blocked for Spellcomb."
+          message="The reminder can't be on while notifications are blocked. Allow them for Spellcomb, then turn it on again."
         >
           <Button
             label="Open device settings"

@@ -12,11 +12,17 @@ import {
   type Backup,
   type BackupError,
 } from '@/store/persistence/backup';
+import { DocumentReadError } from '@/store/persistence/documents';
 import { selectToday } from '@/store/selectors/base';
 import { selectRecordingFiles } from '@/store/selectors/lists';
 
 export type BackupStatus =
-  BackupError | 'exportTooLarge' | 'exportFailed' | 'restoreFailed' | 'restored';
+  | BackupError
+  | 'exportTooLarge'
+  | 'exportUnreadable'
+  | 'exportFailed'
+  | 'restoreFailed'
+  | 'restored';
 
 type BackupFlow = {
   status: BackupStatus | undefined;
@@ -82,7 +88,9 @@ export function useBackup(): BackupFlow {
     if (isTaskRunning.current) return;
     isTaskRunning.current = true;
     setStatus(undefined);
-    setStatus(await task().catch(() => failureStatus));
+    const describeFailure = (error: unknown): BackupStatus =>
+      error instanceof DocumentReadError ? 'exportUnreadable' : failureStatus;
+    setStatus(await task().catch(describeFailure));
     isTaskRunning.current = false;
   }
 

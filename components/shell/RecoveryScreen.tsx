@@ -1,32 +1,47 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { EmptyState } from '@/components/ui/MascotMessage';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
+import type { ProfileId } from '@/domain/profileIndex';
 import {
   DEVICE_FORMAT,
   LISTS_FORMAT,
   NewerVersionError,
   type DocumentReadError,
 } from '@/store/persistence/documents';
+import {
+  findSiblingId,
+  reopenWithoutDocument,
+  reopenWithProfile,
+  tryOpenStore,
+  type OpenResult,
+} from '@/store/persistence/reopenStore';
+
+import { useServices } from './ServicesContext';
 
 type RecoveryScreenProps = {
   error: DocumentReadError;
-  onRetry: () => Promise<void>;
-  onStartAgain: () => Promise<void>;
+  onReopened: (result: OpenResult) => void;
 };
 
 const DOCUMENT_NAMES = { [DEVICE_FORMAT.key]: 'your settings', [LISTS_FORMAT.key]: 'your lists' };
 
-export function RecoveryScreen({ error, onRetry, onStartAgain }: RecoveryScreenProps) {
+export function RecoveryScreen({ error, onReopened }: RecoveryScreenProps) {
+  const services = useServices();
+  const [siblingId, setSiblingId] = useState<ProfileId>();
   const [status, setStatus] = useState<'idle' | 'confirming' | 'loading' | 'failed'>('idle');
   const documentName = DOCUMENT_NAMES[error.key] ?? "this child's progress";
 
-  async function runRecovery(recover: () => Promise<void>): Promise<void> {
+  useEffect(() => {
+    void findSiblingId(services, error.key).then(setSiblingId);
+  }, [services, error.key]);
+
+  async function runRecovery(pendingResult: Promise<OpenResult>): Promise<void> {
     setStatus('loading');
-    await recover();
+    onReopened(await pendingResult);
     // A successful recovery unmounts this screen.
     setStatus('failed');
   }
@@ -39,8 +54,17 @@ export function RecoveryScreen({ error, onRetry, onStartAgain }: RecoveryScreenP
             label="Retry"
             icon="refresh-cw"
             isLoading={status === 'loading'}
-            onPress={() => runRecovery(onRetry)}
+            onPress={() => void runRecovery(tryOpenStore(services))}
           />
+          {siblingId && (
+            <Button
+              label="Switch child"
+              variant="soft"
+              isSmall
+              isDisabled={status === 'loading'}
+              onPress={() => void runRecovery(reopenWithProfile(services, error.key, siblingId))}
+            />
+          )}
           <Button
             label="Start again"
             variant="link"
@@ -74,7 +98,7 @@ export function RecoveryScreen({ error, onRetry, onStartAgain }: RecoveryScreenP
           message={`Spellcomb will open without ${documentName}. The unreadable copy stays on this device.`}
           confirmLabel="Yes, start again"
           cancelLabel="Cancel"
-          onConfirm={() => runRecovery(onStartAgain)}
+          onConfirm={() => void runRecovery(reopenWithoutDocument(services, error.key))}
           onCancel={() => setStatus('idle')}
         />
       )}

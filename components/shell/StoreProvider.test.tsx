@@ -5,6 +5,7 @@ import {
   enterText,
   readSavedState,
   renderApp,
+  renderProfiles,
   restartApp,
   tapControls,
 } from '@/test/helpers/renderApp';
@@ -54,4 +55,15 @@ it('shows a banner from a failed write until Retry saves it', async () => {
 
   expect(screen.queryByText(/Changes aren't saved/)).toBeNull();
   expect((await readSavedState(services)).lists.wordLists).toHaveLength(1);
+});
+
+it("opens a sibling and leaves the active child's unreadable document as it is", async () => {
+  const services = await renderProfiles(['One', 'Two']);
+  await services.storage.multiSet([['profile:2', '{"truncated']]);
+  await restartApp(services);
+
+  await tapControls('Switch child');
+
+  expect(screen.getByText('Hi, One!')).toBeVisible();
+  expect(await services.storage.getItem('profile:2')).toBe('{"truncated');
 });

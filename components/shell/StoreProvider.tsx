@@ -4,12 +4,7 @@ import { Provider } from 'react-redux';
 
 import type { ProfileId } from '@/domain/profileIndex';
 import { DocumentReadError } from '@/store/persistence/documents';
-import {
-  reopenWithEntries,
-  reopenWithoutDocument,
-  tryOpenStore,
-  type OpenResult,
-} from '@/store/persistence/reopenStore';
+import { reopenWithEntries, tryOpenStore, type OpenResult } from '@/store/persistence/reopenStore';
 import { selectProfileId } from '@/store/selectors/base';
 
 import { PersistenceContext, type Persistence } from './PersistenceContext';
@@ -33,14 +28,7 @@ export function StoreProvider({ children }: { children: ReactNode }) {
   if (!result) return null;
 
   if (result instanceof DocumentReadError) {
-    return (
-      <RecoveryScreen
-        key={result.key}
-        error={result}
-        onRetry={() => tryOpenStore(services).then(setResult)}
-        onStartAgain={() => reopenWithoutDocument(services, result.key).then(setResult)}
-      />
-    );
+    return <RecoveryScreen key={result.key} error={result} onReopened={setResult} />;
   }
 
   const persistence: Persistence = {

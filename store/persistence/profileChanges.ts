@@ -16,7 +16,7 @@ import {
 // A store holds one profile, so these changes are written to storage and the store is reopened.
 
 export function createProfileSwitchEntries(
-  { device }: Documents,
+  { device }: Pick<Documents, 'device'>,
   activeId: ProfileId,
 ): StorageEntry[] {
   return [
