@@ -91,5 +91,3 @@ export const contentPictures = {
   wing: require('@lobehub/fluent-emoji-3d/assets/1fabd.webp'),
   winkingFace: require('@lobehub/fluent-emoji-3d/assets/1f609.webp'),
 };
-
-export type ContentPictureName = keyof typeof contentPictures;

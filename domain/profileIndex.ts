@@ -33,7 +33,6 @@ export const profileIndexSchema = z.object({
 export type ProfileId = (typeof PROFILE_IDS)[number];
 export type Avatar = (typeof AVATARS)[number];
 export type ProfileIdentity = z.infer<typeof profileIdentitySchema>;
-export type ProfileIndex = z.infer<typeof profileIndexSchema>;
 
 export function getDisplayName({ nickname, avatar }: ProfileIdentity): string {
   return nickname.trim() || avatar;

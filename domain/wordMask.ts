@@ -1,4 +1,4 @@
-import { normalizeAnswer } from './answerCheck';
+import { isCorrectAnswer, normalizeAnswer } from './answerCheck';
 import { normalizeText } from './spelling';
 
 /** The same for every word, so that it does not reveal the length. */
@@ -29,4 +29,9 @@ export function maskWord(text: string, word: string): string {
   return normalizeText(text).replace(TOKEN_PATTERN, (token) =>
     revealsWord(normalizeAnswer(token), normalizedWord) ? WORD_MASK : token,
   );
+}
+
+/** Returns `alternative` if `label` shows `word`, as "Hear it again" shows "again". */
+export function chooseLabel(label: string, alternative: string, word: string): string {
+  return label.split(' ').some((token) => isCorrectAnswer(token, word)) ? alternative : label;
 }

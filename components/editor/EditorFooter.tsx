@@ -1,5 +1,5 @@
-import { ContinueButton } from '@/components/round/RoundPanel';
 import { Button } from '@/components/ui/Button';
+import { ContinueButton } from '@/components/ui/ContinueButton';
 import { Column, Row } from '@/components/ui/Flex';
 import { Text } from '@/components/ui/Text';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';

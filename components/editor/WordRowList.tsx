@@ -28,13 +28,7 @@ export function WordRowList({ rows, errors, children, ...handlers }: WordRowList
       data={rows}
       keyExtractor={({ id }) => String(id)}
       renderItem={({ item, index }) => (
-        <WordRow
-          row={item}
-          number={index + 1}
-          error={errors[index]}
-
-          {...handlers}
-        />
+        <WordRow row={item} number={index + 1} error={errors[index]} {...handlers} />
       )}
       ListHeaderComponent={children}
       ListFooterComponent={

@@ -48,7 +48,7 @@ export function WordSheet({ row, dispatchDraft, onClose }: WordSheetProps) {
       <Button
         label="Hear it"
         icon="volume-2"
-        isDisabled={isRecording}
+        isDisabled={isRecording || status === 'busy'}
         onPress={() => narrator.play(listDictationSounds(createWordPrompt(word)))}
       />
       <Text variant="small" color={colors.textMuted} isCentered>

@@ -7,7 +7,7 @@ import { useForegroundListener } from '@/components/shell/useForegroundListener'
 import { useAppDispatch } from '@/store/hooks';
 import { saveRecording } from '@/store/thunks/lists';
 
-export const MAX_RECORDING_MS = 5000;
+const MAX_RECORDING_MS = 5000;
 
 type RecorderStatus = 'idle' | 'busy' | 'recording' | 'denied' | 'failed';
 

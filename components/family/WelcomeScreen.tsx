@@ -4,10 +4,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { useSpokenPhrase } from '@/components/audio/NarratorProvider';
 import { Otto } from '@/components/mascot/Otto';
-import { ContinueButton } from '@/components/round/RoundPanel';
 import { usePersistence } from '@/components/shell/PersistenceContext';
 import { useHardwareBack } from '@/components/shell/useHardwareBack';
 import { Button } from '@/components/ui/Button';
+import { ContinueButton } from '@/components/ui/ContinueButton';
 import { EmptyState } from '@/components/ui/MascotMessage';
 import { OptionCard } from '@/components/ui/OptionCard';
 import { Screen } from '@/components/ui/Screen';

@@ -10,7 +10,7 @@ import { purchasePlan, restorePurchases, type PurchaseStatus } from '@/store/thu
 
 type FlowStatus = PurchaseStatus | 'waiting';
 
-export const PURCHASE_NOTICES: Record<FlowStatus, NoticeContent> = {
+const PURCHASE_NOTICES: Record<FlowStatus, NoticeContent> = {
   waiting: { tone: 'primary', icon: 'loader', message: 'Waiting for the store…' },
   purchased: { tone: 'correct', icon: 'check-circle', message: 'Thank you! Premium is on.' },
   restored: { tone: 'correct', icon: 'check-circle', message: 'Your purchase is restored.' },

@@ -115,3 +115,9 @@ it.each([
   expect(PromptCard).not.toHaveBeenCalled();
   expect(RoundHeader).not.toHaveBeenCalled();
 });
+
+it.each(['again', 'word', 'slowly'])('keeps "%s" out of the labels of its prompt', async (word) => {
+  await renderRound([word]);
+
+  expect(screen.queryByText(new RegExp(`\\b${word}\\b`, 'i'))).toBeNull();
+});

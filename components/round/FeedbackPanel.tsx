@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { findFunFact } from '@/components/audio/sounds';
 import { Card } from '@/components/ui/Card';
+import { ContinueButton } from '@/components/ui/ContinueButton';
 import { Column, Row } from '@/components/ui/Flex';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { ShakeView } from '@/components/ui/motion/ShakeView';
@@ -16,7 +17,7 @@ import { analyzeMisspelling, describeEdits } from '@/domain/misspellingAnalysis'
 import { getCurrentPrompt, isRoundFinished, isScoredRound, type Round } from '@/domain/round';
 
 import { AnswerArea } from './AnswerArea';
-import { ContinueButton, RoundPanel } from './RoundPanel';
+import { RoundPanel } from './RoundPanel';
 import { BoxedSpelling } from './SpellingText';
 
 type Verdict = {

@@ -11,7 +11,7 @@ import { useLayoutMetrics } from '@/components/ui/useLayoutMetrics';
 import type { PictureName } from '@/constants/pictures';
 import { colors, layout, radii, spacing } from '@/constants/tokens';
 import type { Prompt } from '@/domain/prompt';
-import { maskWord } from '@/domain/wordMask';
+import { chooseLabel, maskWord } from '@/domain/wordMask';
 
 export function HintButtons({ prompt }: { prompt: Prompt }) {
   const narrator = useNarrator();
@@ -28,15 +28,23 @@ export function HintButtons({ prompt }: { prompt: Prompt }) {
     <>
       <Row gap={6}>
         <HintButton
-          label="Slowly"
+          label={chooseLabel('Slowly', 'Half speed', prompt.text)}
           picture="turtle"
           onPress={() => narrator.play(listPromptSounds(prompt, true))}
         />
         {definition && (
-          <HintButton label="Meaning" picture="openBook" onPress={() => showHint(definition)} />
+          <HintButton
+            label={chooseLabel('Meaning', 'Definition', prompt.text)}
+            picture="openBook"
+            onPress={() => showHint(definition)}
+          />
         )}
         {sentence && (
-          <HintButton label="Sentence" picture="speechBubble" onPress={() => showHint(sentence)} />
+          <HintButton
+            label={chooseLabel('Sentence', 'Example', prompt.text)}
+            picture="speechBubble"
+            onPress={() => showHint(sentence)}
+          />
         )}
       </Row>
       {hintText !== undefined && (

@@ -16,7 +16,8 @@ import { colors, spacing } from '@/constants/tokens';
 import { findWordPicture } from '@/data/wordPictureIndex';
 import type { AnswerMode } from '@/domain/answer';
 import { formatQuestion, type Prompt } from '@/domain/prompt';
-import { getCurrentPrompt, type Round, type RoundKind } from '@/domain/round';
+import { getCurrentPrompt, isAwaitingAnswer, type Round, type RoundKind } from '@/domain/round';
+import { chooseLabel } from '@/domain/wordMask';
 
 import { ANSWER_MODES } from './answerModes';
 import { HintButtons } from './HintButtons';
@@ -67,7 +68,7 @@ export function PromptCard({ round, mode }: { round: Round; mode: AnswerMode }) 
           <Row gap={spacing.xs}>
             <Column isFlexible>
               <Text variant={isShort ? 'bodyStrong' : 'subheading'} role="heading">
-                {title}
+                {isAwaitingAnswer(round) ? chooseLabel(title, 'Your turn', prompt.text) : title}
               </Text>
               {prompt.kind !== 'word' && (
                 <Text variant="display" color={colors.primary.text}>
@@ -78,7 +79,7 @@ export function PromptCard({ round, mode }: { round: Round; mode: AnswerMode }) 
             {picture && <Picture name={picture} size={isShort ? 40 : 72} />}
           </Row>
           <Button
-            label="Hear it again"
+            label={chooseLabel('Hear it again', 'Replay', prompt.text)}
             icon="volume-2"
             variant="soft"
             isSmall={isShort}

@@ -8,8 +8,6 @@ import { screenStyles } from '@/components/ui/Screen';
 import { useLayoutMetrics } from '@/components/ui/useLayoutMetrics';
 import { radii, spacing } from '@/constants/tokens';
 
-import { DoubleTapGuard } from './DoubleTapGuard';
-
 type RoundPanelProps = { color?: string; isRounded?: boolean; children: ReactNode };
 
 /** The full-width area at the bottom of a round. */
@@ -36,15 +34,6 @@ export function CheckBar({
         <Button label="Check" icon="check" isSmall={isShort} {...buttonProps} />
       </Column>
     </Row>
-  );
-}
-
-export function ContinueButton(props: ButtonProps) {
-  const { isShort } = useLayoutMetrics();
-  return (
-    <DoubleTapGuard>
-      <Button isSmall={isShort} {...props} />
-    </DoubleTapGuard>
   );
 }
 

@@ -12,7 +12,7 @@ const LETTER_WIDTH_RATIO = 0.64;
 const BOX_INSET = 2 * (spacing.sm + 2);
 
 /** Separates the letters, so that a screen reader spells `text` instead of pronouncing it. */
-export function formatLetterByLetter(text: string): string {
+function formatLetterByLetter(text: string): string {
   return [...text].join(', ');
 }
 

@@ -2,13 +2,14 @@ import { StyleSheet } from 'react-native';
 
 import { useNarrator } from '@/components/audio/NarratorProvider';
 import { Button } from '@/components/ui/Button';
+import { ContinueButton } from '@/components/ui/ContinueButton';
 import { Column } from '@/components/ui/Flex';
 import { Text } from '@/components/ui/Text';
 import { colors, radii, spacing } from '@/constants/tokens';
 import type { Prompt } from '@/domain/prompt';
 
 import { AnswerArea } from './AnswerArea';
-import { ContinueButton, RoundPanel } from './RoundPanel';
+import { RoundPanel } from './RoundPanel';
 import { BoxedSpelling } from './SpellingText';
 import { listStudySounds } from './stepSounds';
 

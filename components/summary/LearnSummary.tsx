@@ -1,7 +1,7 @@
 import { useSpokenPhrase } from '@/components/audio/NarratorProvider';
-import { ContinueButton } from '@/components/round/RoundPanel';
 import { useStartRound } from '@/components/round/useStartRound';
 import { navigateBack } from '@/components/shell/navigation';
+import { ContinueButton } from '@/components/ui/ContinueButton';
 import { MascotMessage } from '@/components/ui/MascotMessage';
 import { Screen } from '@/components/ui/Screen';
 import { formatCount } from '@/domain/format';

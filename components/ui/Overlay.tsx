@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, layout, radii, spacing } from '@/constants/tokens';
 
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { FormScrollView } from './FormScrollView';
 import { SpringUpView } from './motion/SpringUpView';
 import { useIsFirstOverlay } from './OverlayQueueProvider';
@@ -36,12 +37,14 @@ export function Overlay({ placement, onClose, children }: OverlayProps) {
         behavior="padding"
         style={[styles.scrim, !isSheet && styles.centered, { paddingTop: insets.top + spacing.md }]}
       >
-        <Pressable
-          aria-hidden
-          focusable={false}
-          onPress={onClose}
-          style={StyleSheet.absoluteFill}
-        />
+        <DoubleTapGuard style={StyleSheet.absoluteFill}>
+          <Pressable
+            aria-hidden
+            focusable={false}
+            onPress={onClose}
+            style={StyleSheet.absoluteFill}
+          />
+        </DoubleTapGuard>
         <SpringUpView style={[styles.surface, isSheet ? styles.sheet : styles.dialog]}>
           <FormScrollView
             bounces={false}

@@ -26,7 +26,7 @@ export const selectListById = createSelector(
 );
 
 /** The lists that the active profile practises, newest first. */
-export const selectAssignedLists = createSelector(
+const selectAssignedLists = createSelector(
   [selectWordLists, selectProfileId],
   (lists, profileId) => lists.filter((list) => isListAssigned(list, profileId)),
 );

@@ -5,11 +5,11 @@ import { useCallback, useRef, useState } from 'react';
 import { Keyboard, Platform, Pressable, StyleSheet, TextInput } from 'react-native';
 
 import { useNarrator } from '@/components/audio/NarratorProvider';
+import { DoubleTapGuard } from '@/components/ui/DoubleTapGuard';
 import { colors, layout } from '@/constants/tokens';
 
 import { AnswerArea } from '../AnswerArea';
 import type { AnswerAreaProps } from '../answerModes';
-import { DoubleTapGuard } from '../DoubleTapGuard';
 import { CheckBar, RoundPanel } from '../RoundPanel';
 import { SpellingBox, useFittedFont } from '../SpellingText';
 import { BACKSPACE_KEY, LetterKeyboard } from './LetterKeyboard';
