@@ -1,8 +1,10 @@
 import { AppRoot } from '@/AppRoot';
 import { registerRootComponent } from 'expo';
 import { useState } from 'react';
+import { Platform } from 'react-native';
 
 import { createDevServices, type DevServices } from './devServices';
+import { ignoreMediaRejections } from './ignoreMediaRejections';
 import { DevPanel } from './panel/DevPanel';
 
 declare global {
@@ -10,6 +12,8 @@ declare global {
   var devServices: DevServices;
   var configureDevServices: ((services: DevServices) => void) | undefined;
 }
+
+if (Platform.OS === 'web') ignoreMediaRejections();
 
 const services = createDevServices();
 globalThis.devServices = services;

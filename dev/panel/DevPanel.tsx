@@ -2,6 +2,7 @@ import { BottomSheet } from '@/components/ui/BottomSheet';
 import { Button } from '@/components/ui/Button';
 import { Column, Row } from '@/components/ui/Flex';
 import { Icon } from '@/components/ui/Icon';
+import { OverlayQueueProvider } from '@/components/ui/OverlayQueueProvider';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { Touchable } from '@/components/ui/Touchable';
@@ -40,28 +41,30 @@ export function DevPanel({
   };
   return (
     <SafeAreaProvider style={StyleSheet.absoluteFill}>
-      <BottomSheet title="Developer panel" onClose={() => setIsOpen(false)}>
-        <TextField label="Transcript" value={transcript} onChangeText={setTranscript} />
-        {Object.entries(actionGroups).map(([heading, actions]) => (
-          <Column key={heading} gap={spacing.xs}>
-            <Text variant="overline">{heading}</Text>
-            <Row gap={spacing.xs} style={styles.buttons}>
-              {Object.entries(actions).map(([label, runAction]) => (
-                <Button
-                  key={label}
-                  label={label}
-                  variant="soft"
-                  isSmall
-                  onPress={() => {
-                    setIsOpen(false);
-                    runAction();
-                  }}
-                />
-              ))}
-            </Row>
-          </Column>
-        ))}
-      </BottomSheet>
+      <OverlayQueueProvider>
+        <BottomSheet title="Developer panel" onClose={() => setIsOpen(false)}>
+          <TextField label="Transcript" value={transcript} onChangeText={setTranscript} />
+          {Object.entries(actionGroups).map(([heading, actions]) => (
+            <Column key={heading} gap={spacing.xs}>
+              <Text variant="overline">{heading}</Text>
+              <Row gap={spacing.xs} style={styles.buttons}>
+                {Object.entries(actions).map(([label, runAction]) => (
+                  <Button
+                    key={label}
+                    label={label}
+                    variant="soft"
+                    isSmall
+                    onPress={() => {
+                      setIsOpen(false);
+                      runAction();
+                    }}
+                  />
+                ))}
+              </Row>
+            </Column>
+          ))}
+        </BottomSheet>
+      </OverlayQueueProvider>
     </SafeAreaProvider>
   );
 }
