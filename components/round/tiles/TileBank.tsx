@@ -18,9 +18,9 @@ type TileBankProps = {
   onTilePress: (index: number) => void;
 };
 
-/** Rows alternate between `columnCount` cells and one fewer, which are offset by half a cell. */
-function getHoneycombCell(index: number, columnCount: number): { row: number; column: number } {
-  const rowPairSize = 2 * columnCount - 1;
+/** Each pair of rows shares `rowPairSize` cells, and its second row is offset by half a cell. */
+function getHoneycombCell(index: number, rowPairSize: number): { row: number; column: number } {
+  const columnCount = Math.ceil(rowPairSize / 2);
   const row = 2 * Math.floor(index / rowPairSize);
   const column = index % rowPairSize;
   return column < columnCount
@@ -33,20 +33,20 @@ export function TileBank({ tiles, placedIndexes, onTilePress }: TileBankProps) {
   const { width, gap } = isShort || tiles.length > MAX_LARGE_TILE_COUNT ? SMALL_TILE : LARGE_TILE;
   const columnPitch = width + gap;
   const rowPitch = columnPitch * ROW_PITCH_RATIO;
-  const columnCount = Math.min(
-    Math.floor((contentWidth + gap) / columnPitch),
-    Math.ceil((tiles.length + 1) / 2),
+  const rowPairSize = Math.min(
+    Math.floor((2 * (contentWidth + gap)) / columnPitch) - 1,
+    tiles.length,
   );
   const size = {
-    width: columnCount * columnPitch - gap,
+    width: ((rowPairSize + 1) / 2) * columnPitch - gap,
     height:
-      getHoneycombCell(tiles.length - 1, columnCount).row * rowPitch + width * HEXAGON_ASPECT_RATIO,
+      getHoneycombCell(tiles.length - 1, rowPairSize).row * rowPitch + width * HEXAGON_ASPECT_RATIO,
   };
 
   return (
     <View style={[styles.bank, size]}>
       {tiles.map((letter, index) => {
-        const { row, column } = getHoneycombCell(index, columnCount);
+        const { row, column } = getHoneycombCell(index, rowPairSize);
         return (
           <View
             key={index}
