@@ -34,7 +34,7 @@ export const radii = { chip: 10, control: 14, field: 18, card: 24, hero: 28, she
 
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, gutter: 20, xl: 24 };
 
-export const layout = { touchTarget: 44, buttonHeight: 56, buttonEdge: 5, maxContentWidth: 560 };
+export const layout = { touchTarget: 44, buttonHeight: 56, buttonEdge: 5, maxContentWidth: 640 };
 
 export const durations = {
   fadeMs: 360,

@@ -41,7 +41,7 @@ export function HomeHeader() {
           <Text variant="small" color={colors.textMuted} numberOfLines={1}>
             {getRank(honey).name}
           </Text>
-          <Text variant="subheading" numberOfLines={1}>
+          <Text variant="subheading" numberOfLines={1} adjustsFontSizeToFit minimumFontScale={0.7}>
             {name.length > MAX_GREETED_NAME_LENGTH ? name : `Hi, ${name}!`}
           </Text>
         </Column>

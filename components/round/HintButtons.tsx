@@ -13,6 +13,8 @@ import { colors, layout, radii, spacing } from '@/constants/tokens';
 import type { Prompt } from '@/domain/prompt';
 import { chooseLabel, maskWord } from '@/domain/wordMask';
 
+import { useRoundSizes } from './useRoundSizes';
+
 export function HintButtons({ prompt }: { prompt: Prompt }) {
   const narrator = useNarrator();
   const [hintText, setHintText] = useState<string>();
@@ -66,13 +68,14 @@ function HintButton({
   onPress: () => void;
 }) {
   const { isShort } = useLayoutMetrics();
+  const sizes = useRoundSizes();
   return (
     <Touchable
       label={label}
       onPress={onPress}
       style={[styles.button, !isShort && styles.tallButton]}
     >
-      <Picture name={picture} size={isShort ? 20 : 30} />
+      <Picture name={picture} size={sizes.hintPicture} />
       <Text variant={isShort ? 'tab' : 'label'} maxFontSizeMultiplier={1.3}>
         {label}
       </Text>

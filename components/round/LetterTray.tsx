@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
-import { useLayoutMetrics } from '@/components/ui/useLayoutMetrics';
 import { colors, layout, radii, spacing } from '@/constants/tokens';
 
 import { SpellingText, useFittedFont } from './SpellingText';
+import { useRoundSizes } from './useRoundSizes';
 
 /** The width that the tray's border and padding take from its letters. */
 export const TRAY_INSET = 2 * (spacing.sm + 2);
@@ -16,7 +16,7 @@ type LetterTrayProps = { isEmpty: boolean; onRemoveLast?: () => void; children: 
 
 /** The dashed box that collects tapped or spoken letters. */
 export function LetterTray({ isEmpty, onRemoveLast, children }: LetterTrayProps) {
-  const minHeight = useLayoutMetrics().isShort ? 64 : 100;
+  const minHeight = useRoundSizes().trayHeight;
   return (
     <View style={[styles.tray, { minHeight }]}>
       <View style={styles.letters}>

@@ -21,6 +21,7 @@ import { chooseLabel } from '@/domain/wordMask';
 
 import { ANSWER_MODES } from './answerModes';
 import { HintButtons } from './HintButtons';
+import { useRoundSizes } from './useRoundSizes';
 
 const NUMBER_INSTRUCTIONS: Partial<Record<RoundKind, string>> = {
   number: 'Spell the number',
@@ -57,13 +58,14 @@ export function PromptCard({ round, mode }: { round: Round; mode: AnswerMode }) 
   const narrator = useNarrator();
   const isSpeaking = useIsSpeaking();
   const { isShort } = useLayoutMetrics();
+  const sizes = useRoundSizes();
   const prompt = getCurrentPrompt(round);
   const picture = findPromptPicture(prompt);
   const { title, pose = isSpeaking ? 'speaking' : 'listening' } = describeStep(round, mode);
   return (
     <Card style={isShort ? styles.shortCard : styles.card}>
       <Row gap={spacing.sm}>
-        <Otto pose={pose} size={isShort ? 76 : 132} />
+        <Otto pose={pose} size={sizes.mascot} />
         <Column isFlexible gap={isShort ? spacing.xs : spacing.sm}>
           <Row gap={spacing.xs}>
             <Column isFlexible>
@@ -76,7 +78,7 @@ export function PromptCard({ round, mode }: { round: Round; mode: AnswerMode }) 
                 </Text>
               )}
             </Column>
-            {picture && <Picture name={picture} size={isShort ? 40 : 72} />}
+            {picture && <Picture name={picture} size={sizes.wordPicture} />}
           </Row>
           <Button
             label={chooseLabel('Hear it again', 'Replay', prompt.text)}

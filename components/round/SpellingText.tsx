@@ -7,6 +7,8 @@ import { useLayoutMetrics } from '@/components/ui/useLayoutMetrics';
 import { colors, radii, spacing, typography } from '@/constants/tokens';
 import { markDifferences } from '@/domain/misspellingAnalysis';
 
+import { useRoundSizes } from './useRoundSizes';
+
 /** The width of a typical Andika letter with its spacing, as a fraction of the font size. */
 const LETTER_WIDTH_RATIO = 0.64;
 const BOX_INSET = 2 * (spacing.sm + 2);
@@ -18,10 +20,11 @@ function formatLetterByLetter(text: string): string {
 
 /** Returns the largest font at which `text` fits on one line of a `SpellingBox`. */
 export function useFittedFont(text: string, reservedWidth = 0): TextStyle {
-  const { contentWidth, isShort } = useLayoutMetrics();
+  const { contentWidth } = useLayoutMetrics();
+  const { maxFontSize } = useRoundSizes();
   const fittedSize =
     (contentWidth - BOX_INSET - reservedWidth) / (text.length * LETTER_WIDTH_RATIO);
-  const fontSize = Math.floor(clamp(fittedSize, 14, isShort ? 28 : 36));
+  const fontSize = Math.floor(clamp(fittedSize, 14, maxFontSize));
   return {
     fontFamily: typography.spelling.fontFamily,
     fontSize,
@@ -37,7 +40,7 @@ export function SpellingBox({
   borderColor?: string;
   children: ReactNode;
 }) {
-  const minHeight = useLayoutMetrics().isShort ? 50 : 76;
+  const minHeight = useRoundSizes().boxHeight;
   return <View style={[styles.box, { borderColor, minHeight }]}>{children}</View>;
 }
 

@@ -47,7 +47,13 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps) {
               style={styles.tab}
             >
               <Icon name={icon} color={color} />
-              <Text variant="tab" color={color} maxFontSizeMultiplier={1.2}>
+              <Text
+                variant="tab"
+                color={color}
+                maxFontSizeMultiplier={1.2}
+                numberOfLines={1}
+                adjustsFontSizeToFit
+              >
                 {label}
               </Text>
             </Touchable>
@@ -73,10 +79,12 @@ const styles = StyleSheet.create({
   },
   tab: {
     flexGrow: 1,
+    flexShrink: 1,
+    paddingHorizontal: 2,
     alignItems: 'center',
     justifyContent: 'center',
     gap: 3,
-    minWidth: 56,
+    minWidth: layout.touchTarget,
     minHeight: 58,
   },
 });

@@ -20,7 +20,13 @@ export function ScreenHeader({ title, subtitle, titleColor, onBack, trailing }: 
     <Row style={styles.header}>
       {onBack && <IconButton icon="chevron-left" label="Back" onPress={onBack} />}
       <Column isFlexible>
-        <Text variant={onBack ? 'heading' : 'display'} color={titleColor} role="heading">
+        <Text
+          variant={onBack ? 'heading' : 'display'}
+          color={titleColor}
+          role="heading"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+        >
           {title}
         </Text>
         {subtitle !== undefined && (

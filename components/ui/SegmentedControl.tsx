@@ -48,6 +48,9 @@ export function SegmentedControl<Value>({
               variant="label"
               color={isSelected ? colors.textOnDark : colors.textMuted}
               maxFontSizeMultiplier={1.3}
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              style={styles.label}
             >
               {segment.label}
             </Text>
@@ -59,9 +62,11 @@ export function SegmentedControl<Value>({
 }
 
 const styles = StyleSheet.create({
-  control: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  control: { flexDirection: 'row', gap: 6 },
+  label: { flexShrink: 1 },
   segment: {
     flexGrow: 1,
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

@@ -12,6 +12,7 @@ import type { AnswerAreaProps } from '../answerModes';
 import { LetterHexagon } from '../LetterHexagon';
 import { LetterTray, TRAY_GAP, TRAY_INSET, TrayText } from '../LetterTray';
 import { CheckBar, RoundPanel } from '../RoundPanel';
+import { useRoundSizes } from '../useRoundSizes';
 import { useSpokenAnswer, type Reprompt, type SpokenAnswerOptions } from './useSpokenAnswer';
 
 const MIN_HEXAGON_WIDTH = 28;
@@ -34,7 +35,7 @@ export function SpeakAnswer({ modeButton, ...options }: AnswerAreaProps & Spoken
     useSpokenAnswer(options);
   const { isShort } = useLayoutMetrics();
   const isOpen = microphoneState === 'open';
-  const size = isShort ? 68 : 96;
+  const size = useRoundSizes().microphone;
   return (
     <>
       <AnswerArea minHeight={170}>
@@ -84,10 +85,11 @@ export function SpeakAnswer({ modeButton, ...options }: AnswerAreaProps & Spoken
 
 function HeardLetters({ letters }: { letters: string }) {
   const { contentWidth } = useLayoutMetrics();
+  const { placedTileWidth } = useRoundSizes();
 
   const width = Math.min(
     (contentWidth - TRAY_INSET - layout.touchTarget) / letters.length - TRAY_GAP,
-    44,
+    placedTileWidth,
   );
   if (width < MIN_HEXAGON_WIDTH) return <TrayText text={letters} />;
   return [...letters].map((letter, index) => (

@@ -6,10 +6,12 @@ import { useLayoutMetrics } from '@/components/ui/useLayoutMetrics';
 import { getCharacterName } from '@/domain/spelling';
 
 import { LetterHexagon } from '../LetterHexagon';
+import { useRoundSizes } from '../useRoundSizes';
 
 const MAX_LARGE_TILE_COUNT = 14;
-const LARGE_TILE = { width: 62, gap: 9 };
-const SMALL_TILE = { width: 48, gap: 7 };
+const SMALL_TILE_RATIO = 0.72;
+const MIN_TILE_WIDTH = 48;
+const GAP_RATIO = 0.14;
 const ROW_PITCH_RATIO = 0.93;
 
 type TileBankProps = {
@@ -29,8 +31,10 @@ function getHoneycombCell(index: number, rowPairSize: number): { row: number; co
 }
 
 export function TileBank({ tiles, placedIndexes, onTilePress }: TileBankProps) {
-  const { contentWidth, isShort } = useLayoutMetrics();
-  const { width, gap } = isShort || tiles.length > MAX_LARGE_TILE_COUNT ? SMALL_TILE : LARGE_TILE;
+  const { contentWidth } = useLayoutMetrics();
+  const scale = tiles.length > MAX_LARGE_TILE_COUNT ? SMALL_TILE_RATIO : 1;
+  const width = Math.max(useRoundSizes().tileWidth * scale, MIN_TILE_WIDTH);
+  const gap = width * GAP_RATIO;
   const columnPitch = width + gap;
   const rowPitch = columnPitch * ROW_PITCH_RATIO;
   const rowPairSize = Math.min(

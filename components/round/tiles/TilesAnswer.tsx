@@ -16,22 +16,21 @@ import type { AnswerAreaProps } from '../answerModes';
 import { LetterHexagon } from '../LetterHexagon';
 import { LetterTray, TRAY_GAP, TRAY_INSET, TrayText } from '../LetterTray';
 import { CheckBar, RoundPanel } from '../RoundPanel';
+import { useRoundSizes } from '../useRoundSizes';
 import { TileBank } from './TileBank';
 
 export function TilesAnswer({ prompt, modeButton, onCheck }: AnswerAreaProps) {
   const narrator = useNarrator();
   const { random } = useServices();
-  const { contentWidth, isShort } = useLayoutMetrics();
+  const { contentWidth } = useLayoutMetrics();
+  const { placedTileWidth } = useRoundSizes();
   const [tiles] = useState(() => dealTiles(prompt, random));
   const [placedIndexes, setPlacedIndexes] = useState<number[]>([]);
   const placedTiles = placedIndexes.map((index) => ({ index, letter: tiles[index] ?? '' }));
   const answer = placedTiles.map(({ letter }) => letter).join('');
 
   const slotCount = Math.max(tiles.length - DISTRACTOR_COUNT, placedIndexes.length);
-  const placedWidth = Math.min(
-    (contentWidth - TRAY_INSET) / slotCount - TRAY_GAP,
-    isShort ? 44 : 54,
-  );
+  const placedWidth = Math.min((contentWidth - TRAY_INSET) / slotCount - TRAY_GAP, placedTileWidth);
   const isShownAsText = placedWidth + TRAY_GAP < layout.touchTarget;
 
   function toggleTile(index: number): void {

@@ -5,11 +5,12 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { useLayoutMetrics } from '@/components/ui/useLayoutMetrics';
-import { colors, layout, radii, spacing } from '@/constants/tokens';
+import { colors, radii, spacing } from '@/constants/tokens';
 import { normalizeAnswer } from '@/domain/answerCheck';
 import type { Prompt } from '@/domain/prompt';
 import { getCharacterName } from '@/domain/spelling';
+
+import { useRoundSizes } from '../useRoundSizes';
 
 export const BACKSPACE_KEY = 'Backspace';
 
@@ -27,7 +28,7 @@ export const LetterKeyboard = memo(function LetterKeyboard({
   prompt,
   onKeyPress,
 }: LetterKeyboardProps) {
-  const height = useLayoutMetrics().isShort ? layout.touchTarget : 58;
+  const height = useRoundSizes().keyHeight;
   return (
     <View style={styles.keyboard}>
       {[...KEY_ROWS, listExtraKeys(prompt)].map((keys, rowIndex) => (
