@@ -1,8 +1,10 @@
 import type { PictureName } from '@/constants/pictures';
-import { findBySpelling, type SpellingRecord } from '@/domain/word';
+import { getSpellingKey } from '@/domain/word';
 
 import wordPictures from './wordPictures.json';
 
+const PICTURE_BY_SPELLING = new Map(Object.entries(wordPictures as Record<string, PictureName>));
+
 export function findWordPicture(text: string): PictureName | undefined {
-  return findBySpelling(wordPictures as SpellingRecord<PictureName>, { text });
+  return PICTURE_BY_SPELLING.get(getSpellingKey({ text }));
 }

@@ -4,6 +4,7 @@ import { getLevelWords } from '@/data/builtInWords';
 import { createSeededRandom } from '@/dev/fakes/seededRandom';
 import {
   buildList,
+  buildSpellingRecord,
   buildPracticedWord,
   buildRecentResults,
   buildTime,
@@ -80,7 +81,12 @@ describe('composeDailySession', () => {
       );
       return {
         texts: listTexts(
-          composeDailySession(dueWords, levelWords, progress, createSeededRandom(seed)),
+          composeDailySession(
+            dueWords,
+            levelWords,
+            buildSpellingRecord(progress),
+            createSeededRandom(seed),
+          ),
         ),
         reviewTexts: listTexts(dueWords).slice(0, 6),
         unseenTexts: listTexts(levelWords).filter((text) => !progress[text]),
@@ -126,10 +132,10 @@ describe('composeDailySession', () => {
 
   it('follows unseen words with the least recently seen', () => {
     const { words } = buildList(['recent', 'old', 'unseen']);
-    const progress = {
+    const progress = buildSpellingRecord({
       recent: buildWordProgress({ lastSeen: buildTime(WEDNESDAY).timestamp }),
       old: buildWordProgress({ lastSeen: buildTime(MONDAY).timestamp }),
-    };
+    });
 
     const session = composeDailySession([], words, progress, createSeededRandom(1));
 

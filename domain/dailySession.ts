@@ -3,8 +3,9 @@ import uniqBy from 'lodash/uniqBy';
 
 import { addDays, type CalendarDate } from './calendar';
 import { shuffleItems, type RandomSource } from './random';
+import { findBySpelling } from './spellingRecord';
 import { listUpcomingTests, type ListActivity } from './testWeek';
-import { findBySpelling, getSpellingKey, type PopulatedList, type WordContent } from './word';
+import { getSpellingKey, type PopulatedList, type WordContent } from './word';
 import { getLatestResult, type ProgressRecord, type WordProgress } from './wordProgress';
 
 export const SESSION_WORD_COUNT = 10;

@@ -1,4 +1,12 @@
-import { buildList, FRIDAY, MONDAY, THURSDAY, TUESDAY, WEDNESDAY } from '@/test/helpers/builders';
+import {
+  buildList,
+  buildSpellingRecord,
+  FRIDAY,
+  MONDAY,
+  THURSDAY,
+  TUESDAY,
+  WEDNESDAY,
+} from '@/test/helpers/builders';
 
 import { chooseNextStep, INITIAL_READINESS, listUpcomingTests, updateReadiness } from './testWeek';
 
@@ -29,10 +37,10 @@ describe('updateReadiness', () => {
 
 describe('chooseNextStep', () => {
   const list = buildList(['cat', 'dog'], { testDate: FRIDAY });
-  const partlyReady = { cat: READY, dog: INITIAL_READINESS };
+  const partlyReady = buildSpellingRecord({ cat: READY, dog: INITIAL_READINESS });
 
   it('suggests learning while a word is new', () => {
-    expect(chooseNextStep(list, { cat: READY }, {}, THURSDAY)).toBe('learn');
+    expect(chooseNextStep(list, buildSpellingRecord({ cat: READY }), {}, THURSDAY)).toBe('learn');
   });
 
   it.each([
@@ -44,7 +52,9 @@ describe('chooseNextStep', () => {
   });
 
   it('suggests the practice test once every word is ready', () => {
-    expect(chooseNextStep(list, { cat: READY, dog: READY }, {}, TUESDAY)).toBe('test');
+    expect(chooseNextStep(list, buildSpellingRecord({ cat: READY, dog: READY }), {}, TUESDAY)).toBe(
+      'test',
+    );
   });
 
   it("suggests practice after the day's practice test", () => {

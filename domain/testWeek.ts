@@ -3,13 +3,8 @@ import * as z from 'zod';
 
 import type { AnswerMode, Result } from './answer';
 import { countDaysBetween, type CalendarDate } from './calendar';
-import {
-  findBySpelling,
-  type CustomWord,
-  type PopulatedList,
-  type SpellingRecord,
-  type WordList,
-} from './word';
+import { findBySpelling, type SpellingRecord } from './spellingRecord';
+import { type CustomWord, type PopulatedList, type WordList } from './word';
 
 /** A word without a readiness entry is new: it has not been answered in any kind of round. */
 export const readinessSchema = z.object({

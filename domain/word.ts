@@ -49,21 +49,9 @@ export type BuiltInWord = {
   audioKey: string;
 };
 
-/** Values keyed by `getSpellingKey`. Read them with `findBySpelling`. */
-export type SpellingRecord<Value> = Record<string, Value>;
-
 /** Stored text is already normalised, so only its capitals differ from the key. */
 export function getSpellingKey(word: { text: string }): string {
   return word.text.toLowerCase();
-}
-
-export function findBySpelling<Value>(
-  record: SpellingRecord<Value>,
-  word: { text: string },
-): Value | undefined {
-  const key = getSpellingKey(word);
-  // "constructor" is both a spelling word and a property that every object inherits.
-  return Object.hasOwn(record, key) ? record[key] : undefined;
 }
 
 export function isListAssigned(list: WordList, profileId: string): boolean {

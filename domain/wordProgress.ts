@@ -2,7 +2,7 @@ import * as z from 'zod';
 
 import { answerModeSchema, resultSchema, type AnswerMode, type Result } from './answer';
 import { addDays, type LocalTime } from './calendar';
-import type { SpellingRecord } from './word';
+import type { SpellingRecord } from './spellingRecord';
 
 const REVIEW_INTERVAL_DAYS = [0, 1, 2, 4, 7, 14];
 const MAX_BOX = REVIEW_INTERVAL_DAYS.length - 1;

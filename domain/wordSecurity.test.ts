@@ -1,6 +1,7 @@
 import { createSeededRandom } from '@/dev/fakes/seededRandom';
 import {
   buildList,
+  buildSpellingRecord,
   buildRecentResults,
   buildWordProgress,
   listTexts,
@@ -9,12 +10,12 @@ import {
 import { getSecureShare, sortLeastSecureFirst } from './wordSecurity';
 
 const { words } = buildList(['mastered', 'correct', 'unseen', 'retried', 'missed']);
-const progress = {
+const progress = buildSpellingRecord({
   mastered: buildWordProgress({ box: 5, recentResults: buildRecentResults('first') }),
   correct: buildWordProgress({ box: 1, recentResults: buildRecentResults('miss', 'first') }),
   retried: buildWordProgress({ box: 4, recentResults: buildRecentResults('first', 'retry') }),
   missed: buildWordProgress({ recentResults: buildRecentResults('miss') }),
-};
+});
 
 it('orders words by their latest result and then by box', () => {
   const sortedWords = sortLeastSecureFirst(words, progress, createSeededRandom(1));

@@ -1,7 +1,8 @@
 import sortBy from 'lodash/sortBy';
 
 import { shuffleItems, type RandomSource } from './random';
-import { findBySpelling, type WordContent } from './word';
+import { findBySpelling } from './spellingRecord';
+import { type WordContent } from './word';
 import { getLatestResult, type ProgressRecord } from './wordProgress';
 
 const SECURITY_BY_LATEST_RESULT = { miss: 0, retry: 1, unseen: 2, first: 3 };

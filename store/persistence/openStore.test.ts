@@ -5,6 +5,7 @@ import {
   playRound,
   submitInput,
 } from '@/dev/scenarios/simulation';
+import { listSpellingValues } from '@/domain/spellingRecord';
 import { getDocuments, readRows, setUpPersistedStore } from '@/test/helpers/persistence';
 import { startListRound } from '@/test/helpers/store';
 
@@ -64,7 +65,7 @@ describe('a restart', () => {
       const restarted = await openStore(services);
       playRound(restarted.store, { kind: 'list', listId });
 
-      expect(Object.values(selectProgress(restarted.store.getState()))).toMatchObject([
+      expect(listSpellingValues(selectProgress(restarted.store.getState()))).toMatchObject([
         { wordId: text, box: 2 },
       ]);
     },

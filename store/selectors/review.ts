@@ -3,6 +3,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import { BUILT_IN_WORDS } from '@/data/builtInWords';
 import { MAX_FOCUS_WORD_COUNT, rankAttentionWords, rankMostMissedWords } from '@/domain/coachFocus';
 import type { PracticedWord } from '@/domain/dailySession';
+import { listSpellingValues } from '@/domain/spellingRecord';
 import { getSpellingKey, type WordContent } from '@/domain/word';
 
 import { selectProgress, selectToday } from './base';
@@ -21,7 +22,7 @@ export const selectWordBySpelling = createSelector([selectPopulatedLists], (list
 const selectPracticedWords = createSelector(
   [selectProgress, selectWordBySpelling],
   (progressRecord, wordBySpelling) =>
-    Object.values(progressRecord)
+    listSpellingValues(progressRecord)
       .map((progress) => ({ progress, word: wordBySpelling.get(progress.wordId) }))
       .filter((entry): entry is PracticedWord => entry.word !== undefined),
 );

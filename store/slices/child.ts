@@ -6,6 +6,7 @@ import { attemptSchema } from '@/domain/attempt';
 import { dailyWordSchema } from '@/domain/dailyWord';
 import { profileSchema } from '@/domain/profile';
 import { questSchema } from '@/domain/quests';
+import { createSpellingRecordSchema } from '@/domain/spellingRecord';
 import { statisticsSchema } from '@/domain/statistics';
 import { listActivitySchema, readinessSchema } from '@/domain/testWeek';
 import { wordProgressSchema } from '@/domain/wordProgress';
@@ -25,10 +26,10 @@ import { listActivityReducer, readinessReducer } from './testWeek';
 /** Everything stored for one profile. */
 export const childSchema = z.object({
   profile: profileSchema,
-  progress: z.record(z.string(), wordProgressSchema),
+  progress: createSpellingRecordSchema(wordProgressSchema),
   attempts: z.array(attemptSchema),
   statistics: statisticsSchema,
-  readiness: z.record(z.string(), readinessSchema),
+  readiness: createSpellingRecordSchema(readinessSchema),
   listActivity: listActivitySchema,
   quests: z.array(questSchema),
   badges: earnedBadgesSchema,

@@ -2,13 +2,14 @@ import { createReducer, current, type Action } from '@reduxjs/toolkit';
 
 import { createAttempt, MAX_ATTEMPT_COUNT, type Attempt } from '@/domain/attempt';
 import { isScoredAnswer } from '@/domain/checkedAnswer';
+import { findBySpelling, setBySpelling } from '@/domain/spellingRecord';
 import { applyAnswerToStatistics, INITIAL_STATISTICS } from '@/domain/statistics';
-import { findBySpelling, getSpellingKey } from '@/domain/word';
+import { getSpellingKey } from '@/domain/word';
 import { applyResult, createWordProgress, type ProgressRecord } from '@/domain/wordProgress';
 
 import { answerChecked } from '../events';
 
-// `progress` and `attempts` hold thousands of entries, which a plain copy updates faster than Immer.
+// These two reducers skip Immer, which would freeze their thousands of entries on the first answer.
 
 export function progressReducer(progress: ProgressRecord = {}, action: Action): ProgressRecord {
   if (!answerChecked.match(action) || !isScoredAnswer(action.payload)) return progress;
@@ -16,7 +17,7 @@ export function progressReducer(progress: ProgressRecord = {}, action: Action): 
   if (prompt.kind !== 'word') return progress;
   const wordId = getSpellingKey(prompt);
   const previous = findBySpelling(progress, prompt) ?? createWordProgress(wordId, time);
-  return { ...progress, [wordId]: applyResult(previous, outcome.result, mode, time) };
+  return setBySpelling(progress, prompt, applyResult(previous, outcome.result, mode, time));
 }
 
 export function attemptsReducer(attempts: Attempt[] = [], action: Action): Attempt[] {

@@ -1,13 +1,13 @@
 import { createReducer, type Action } from '@reduxjs/toolkit';
 
 import { isRoundFinished } from '@/domain/round';
+import { findBySpelling, setBySpelling } from '@/domain/spellingRecord';
 import {
   INITIAL_READINESS,
   updateReadiness,
   type ListActivity,
   type ReadinessRecord,
 } from '@/domain/testWeek';
-import { findBySpelling, getSpellingKey } from '@/domain/word';
 
 import { answerChecked, listDeleted } from '../events';
 
@@ -20,7 +20,7 @@ export function readinessReducer(readiness: ReadinessRecord = {}, action: Action
     round.source.kind === 'learn'
       ? previous
       : updateReadiness(previous, outcome.result, mode, time.date);
-  return { ...readiness, [getSpellingKey(prompt)]: updated };
+  return setBySpelling(readiness, prompt, updated);
 }
 
 export const listActivityReducer = createReducer<ListActivity>({}, (builder) =>

@@ -1,4 +1,5 @@
 import { addList, grantPremium, playRound } from '@/dev/scenarios/simulation';
+import { listSpellingValues } from '@/domain/spellingRecord';
 import { listTexts } from '@/test/helpers/builders';
 import { setUpStore } from '@/test/helpers/store';
 
@@ -49,7 +50,7 @@ describe('saving a list', () => {
     store.dispatch(saveList(CONTENT, listId));
     playRound(store, { kind: 'list', listId });
 
-    expect(Object.values(selectProgress(store.getState()))).toMatchObject([
+    expect(listSpellingValues(selectProgress(store.getState()))).toMatchObject([
       { wordId: 'harbor', box: 2 },
     ]);
   });

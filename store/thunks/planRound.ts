@@ -17,8 +17,9 @@ import { createNumberPrompts, createSumPrompts } from '@/domain/numberPrompts';
 import { createWordPrompt } from '@/domain/prompt';
 import { shuffleItems, type RandomSource } from '@/domain/random';
 import type { Round, RoundSource } from '@/domain/round';
+import { findBySpelling } from '@/domain/spellingRecord';
 import { listNewWords, type ListRoundKind } from '@/domain/testWeek';
-import { findBySpelling, type WordContent } from '@/domain/word';
+import { type WordContent } from '@/domain/word';
 import { sortLeastSecureFirst } from '@/domain/wordSecurity';
 
 import type { RootState } from '../createStore';

@@ -1,4 +1,5 @@
 import { answerPrompt, finishRound, getActiveRound, playRound } from '@/dev/scenarios/simulation';
+import { findBySpelling } from '@/domain/spellingRecord';
 import { MONDAY, TUESDAY, WEDNESDAY } from '@/test/helpers/builders';
 import { MATH_ROUND, playResults, setUpStore } from '@/test/helpers/store';
 
@@ -31,7 +32,7 @@ describe('midnight during a round', () => {
     const store = playAcrossMidnight();
 
     const dueDates = getActiveRound(store).prompts.map(
-      ({ text }) => selectProgress(store.getState())[text]?.dueDate,
+      (prompt) => findBySpelling(selectProgress(store.getState()), prompt)?.dueDate,
     );
 
     expect(dueDates.slice(0, 2)).toEqual([TUESDAY, WEDNESDAY]);

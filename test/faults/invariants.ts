@@ -4,6 +4,7 @@ import sumBy from 'lodash/sumBy';
 
 import { countAsked, countCorrect, ZERO_RESULT_COUNTS } from '@/domain/answer';
 import { MAX_ATTEMPT_COUNT } from '@/domain/attempt';
+import { listSpellingValues } from '@/domain/spellingRecord';
 import { getChildFormat, readActiveDocuments, readDocument } from '@/store/persistence/documents';
 import type { ChildState } from '@/store/slices/child';
 
@@ -20,7 +21,7 @@ export function expectTotalsToAgree({ profile, statistics, attempts, progress }:
 
   const wordAttempts = attempts.filter(({ context }) => context !== 'number' && context !== 'math');
   expect({ ...ZERO_RESULT_COUNTS, ...countBy(attempts, 'result') }).toEqual(totals);
-  expect(sumBy(Object.values(progress), 'attempts')).toBe(wordAttempts.length);
+  expect(sumBy(listSpellingValues(progress), 'attempts')).toBe(wordAttempts.length);
 }
 
 /** Asserts that each stored document is whole and no older than the latest reported save. */

@@ -2,6 +2,7 @@ import { createLocalTime, type CalendarDate, type LocalTime } from '@/domain/cal
 import type { PracticedWord } from '@/domain/dailySession';
 import { createWordPrompt } from '@/domain/prompt';
 import { createRound, type Round } from '@/domain/round';
+import { setBySpelling } from '@/domain/spellingRecord';
 import type { PopulatedList, WordList } from '@/domain/word';
 import { createWordProgress, type WordProgress } from '@/domain/wordProgress';
 
@@ -68,4 +69,11 @@ export function buildSpellings(count: number): string[] {
 
 export function listTexts(items: readonly ({ text: string } | PracticedWord)[]): string[] {
   return items.map((item) => ('word' in item ? item.word.text : item.text));
+}
+
+export function buildSpellingRecord(valueByText) {
+  return Object.entries(valueByText).reduce(
+    (record, [text, value]) => setBySpelling(record, { text }, value),
+    {},
+  );
 }
