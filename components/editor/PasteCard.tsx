@@ -59,16 +59,19 @@ export const PasteCard = memo(function PasteCard({ text, hasRows, dispatchDraft 
   }
   return (
     <Card>
-      <Row>
-        <Picture name="clipboard" size={44} />
-        <Column isFlexible>
-          <Text variant="caption" color={colors.textMuted}>
-            Copy the list from an email or a school page. Otto tidies up the numbers and headings.
-          </Text>
-        </Column>
-      </Row>
+      {error !== undefined ? (
+        <Notice tone="miss" icon="alert-circle" message={error} />
+      ) : (
+        <Row>
+          <Picture name="clipboard" size={44} />
+          <Column isFlexible>
+            <Text variant="caption" color={colors.textMuted}>
+              Copy the list from an email or a school page. Otto tidies up the numbers and headings.
+            </Text>
+          </Column>
+        </Row>
+      )}
       <Button label="Paste" icon="clipboard" variant="honey" onPress={pasteFromClipboard} />
-      {error !== undefined && <Notice tone="miss" icon="alert-circle" message={error} />}
       <TextField
         label="Or type the words"
         placeholder="One on each line, or with commas"
