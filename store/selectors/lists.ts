@@ -26,9 +26,8 @@ export const selectListById = createSelector(
 );
 
 /** The lists that the active profile practises, newest first. */
-const selectAssignedLists = createSelector(
-  [selectWordLists, selectProfileId],
-  (lists, profileId) => lists.filter((list) => isListAssigned(list, profileId)),
+const selectAssignedLists = createSelector([selectWordLists, selectProfileId], (lists, profileId) =>
+  lists.filter((list) => isListAssigned(list, profileId)),
 );
 
 export const selectPopulatedLists = createSelector(
