@@ -30,6 +30,8 @@ function createPlatformProject(platform) {
 module.exports = {
   // The first screen test transforms React Native, which takes a minute on a cold cache.
   testTimeout: 180_000,
+  // A worker's heap grows with each screen test file, so it is restarted above this size.
+  workerIdleMemoryLimit: '500MB',
   projects: [
     {
       displayName: 'node',
