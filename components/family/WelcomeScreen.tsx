@@ -14,9 +14,8 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { Text } from '@/components/ui/Text';
 import { useLayoutMetrics } from '@/components/ui/useLayoutMetrics';
-import type { PictureName } from '@/constants/pictures';
 import { colors } from '@/constants/tokens';
-import type { AnswerMode } from '@/domain/answer';
+import { AGE_GROUPS } from '@/data/ageGroups';
 import { AVATARS, type ProfileIdentity } from '@/domain/profileIndex';
 import { profileCreated } from '@/store/events';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
@@ -25,52 +24,6 @@ import { selectActiveIdentity, selectIdentities, selectProfileId } from '@/store
 import { AvatarImage } from './AvatarImage';
 import { IdentityForm } from './IdentityForm';
 import { useSwitchProfile } from './useSwitchProfile';
-
-type AgeGroup = {
-  title: string;
-  subtitle: string;
-  picture: PictureName;
-  level: number;
-  answerMode: AnswerMode;
-};
-
-const AGE_GROUPS: [AgeGroup, ...AgeGroup[]] = [
-  {
-    title: '5 or 6',
-    subtitle: 'Like cat, sun',
-    picture: 'seedling',
-    level: 1,
-    answerMode: 'tiles',
-  },
-  {
-    title: '7',
-    subtitle: 'Like frog, ship',
-    picture: 'puzzle',
-    level: 2,
-    answerMode: 'tiles',
-  },
-  {
-    title: '8',
-    subtitle: 'Like queen, cloud',
-    picture: 'kite',
-    level: 3,
-    answerMode: 'type',
-  },
-  {
-    title: '9 or 10',
-    subtitle: 'Like running, wolves',
-    picture: 'rocket',
-    level: 4,
-    answerMode: 'type',
-  },
-  {
-    title: '11 or older',
-    subtitle: 'Like island, enough',
-    picture: 'telescope',
-    level: 5,
-    answerMode: 'type',
-  },
-];
 
 export function WelcomeScreen() {
   const identity = useAppSelector(selectActiveIdentity);
