@@ -1,7 +1,7 @@
 import type { Edit } from './alignment';
 import { foldText, splitCharacters } from './characters';
 
-/** A stretch of the expected text that the answer spells differently. All text is folded. */
+/** A substring of the expected text that the answer spells differently. All text is folded. */
 export type Span = {
   letters: string;
   /** The part of the answer that is aligned with `letters`. */

@@ -1,4 +1,4 @@
-/** The recogniser's hypotheses for one stretch of speech between pauses. */
+/** The recogniser's hypotheses for one utterance between pauses. */
 export type TranscriptSegment = {
   transcript: string;
   /** Lower-ranked hypotheses for the same audio, most likely first. */

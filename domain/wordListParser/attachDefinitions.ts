@@ -21,11 +21,11 @@ export function attachColumnDefinitions(lines: ParsedLine[]): ParsedLine[] {
   const flashcardCount = pairs.filter(hasDefinition).length;
   if (flashcardCount * 2 < pairs.length) return lines;
 
-  const undefinedPairs = new Set(
+  const pairsWithoutDefinition = new Set(
     pairs.filter((line) => !hasDefinition(line) && line.segments[1]?.type !== 'prose'),
   );
   return lines.map((line) =>
-    undefinedPairs.has(line) ? defineLine(line, line.cells[0], line.cells[1]) : line,
+    pairsWithoutDefinition.has(line) ? defineLine(line, line.cells[0], line.cells[1]) : line,
   );
 }
 

@@ -1,7 +1,13 @@
 import sumBy from 'lodash/sumBy';
 
 import { getWords, splitPhrase } from './segments';
-import { countTerms, hasTerm, isCapitalized, removeBracketedText, splitTokens } from './tokens';
+import {
+  countTerms,
+  hasTerm,
+  isCapitalized,
+  splitTokens,
+  splitTokensOutsideBrackets,
+} from './tokens';
 import type { ParsedLine, Segment } from './types';
 import { CALENDAR_WORDS, CONNECTIVES, FUNCTION_WORDS } from './vocabulary';
 
@@ -115,7 +121,7 @@ function isRowLength(phrase: Segment): boolean {
 }
 
 function countTokens({ text }: Segment): number {
-  return splitTokens(removeBracketedText(text)).length;
+  return splitTokensOutsideBrackets(text).length;
 }
 
 function isLowercase({ text }: Segment): boolean {

@@ -1,4 +1,4 @@
-import { isCapitalized, isValidWord, removeBracketedText, splitTokens } from './tokens';
+import { isCapitalized, isValidWord, splitTokensOutsideBrackets } from './tokens';
 import type { ParsedLine } from './types';
 
 /**
@@ -9,7 +9,7 @@ export function restoreGridRows(lines: ParsedLine[]): ParsedLine[] {
   return lines.map((line, index) => {
     const [segment] = line.segments;
     if (!segment || segment.type === 'word' || line.segments.length > 1) return line;
-    const tokens = splitTokens(removeBracketedText(segment.text));
+    const tokens = splitTokensOutsideBrackets(segment.text);
     if (!tokens.flatMap((token) => token.split('/')).every(isValidWord)) return line;
 
     const matchesPreviousRow = countColumns(lines[index - 1]) === tokens.length;
@@ -24,5 +24,5 @@ export function restoreGridRows(lines: ParsedLine[]): ParsedLine[] {
 function countColumns(line: ParsedLine | undefined): number | undefined {
   const segment = line?.segments[0];
   if (segment?.type !== 'phrase') return undefined;
-  return splitTokens(removeBracketedText(segment.text)).length;
+  return splitTokensOutsideBrackets(segment.text).length;
 }

@@ -23,8 +23,8 @@ export function hasDefinition(line: ParsedLine | undefined): boolean {
   return getWords(line).some(({ definition }) => definition);
 }
 
-export function isLabelLine(line: ParsedLine | undefined): boolean {
-  return line?.segments.every(({ type }) => type === 'label') ?? false;
+export function isLabelLine(line: ParsedLine): boolean {
+  return line.segments.every(({ type }) => type === 'label');
 }
 
 /** Splits a `phrase` segment into its words. Other segments are returned unchanged. */

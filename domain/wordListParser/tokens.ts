@@ -55,8 +55,12 @@ export const VARIANT_SPELLING = / OR \*?\S[^\sA-Z]+/g;
 /** Matches square brackets, and round brackets with up to one nested pair. */
 export const BRACKETED_TEXT = /\([^()]*(?:\([^()]*\)[^()]*)?\)|\[[^[\]]*\]/g;
 
+export function splitTokensOutsideBrackets(text: string): string[] {
+  return splitTokens(text.replace(BRACKETED_TEXT, ' '));
+}
+
 export function removeBracketedText(text: string): string {
-  return splitTokens(text.replace(BRACKETED_TEXT, ' ')).join(' ');
+  return splitTokensOutsideBrackets(text).join(' ');
 }
 
 /** Overwrites bracketed text with filler of equal length, so that a search skips it. */

@@ -39,7 +39,7 @@ function createStoreBilling(nativeModule: StoreBillingModule, getNow: () => Date
   function loadOffers(): Promise<StoreOffer[]> {
     const { monthly, yearly, lifetime } = PRODUCT_IDS;
     const request = nativeModule.getOffers([monthly, yearly], [lifetime]).catch(() => []);
-    return resolveWithin(request, STORE_TIMEOUT_MS, []);
+    return resolveWithTimeout(request, STORE_TIMEOUT_MS, []);
   }
 
   function processTransactions(transactions: StoreTransaction[]): VerificationResult {
@@ -53,7 +53,7 @@ function createStoreBilling(nativeModule: StoreBillingModule, getNow: () => Date
 
   async function getCurrentEntitlement(): Promise<VerificationResult> {
     const request = nativeModule.getTransactions().catch(() => null);
-    const transactions = await resolveWithin(request, STORE_TIMEOUT_MS, null);
+    const transactions = await resolveWithTimeout(request, STORE_TIMEOUT_MS, null);
     return transactions ? processTransactions(transactions) : { status: 'unverified' };
   }
 
@@ -93,7 +93,7 @@ function createStoreBilling(nativeModule: StoreBillingModule, getNow: () => Date
       .purchase(offer.productId, offer.offerToken ?? null)
       .then(completePurchase, (): PurchaseResult => ({ status: 'failed' }));
     // The store can still complete a purchase after the timeout, so it is pending, not failed.
-    return resolveWithin(request, STORE_DIALOG_TIMEOUT_MS, { status: 'pending' });
+    return resolveWithTimeout(request, STORE_DIALOG_TIMEOUT_MS, { status: 'pending' });
   }
 
   async function restore(): Promise<VerificationResult> {
@@ -107,7 +107,7 @@ function createStoreBilling(nativeModule: StoreBillingModule, getNow: () => Date
     // A store that did not answer the first request gets the short timeout.
     const timeoutMs =
       cachedResult.status === 'verified' ? STORE_DIALOG_TIMEOUT_MS : STORE_TIMEOUT_MS;
-    return resolveWithin(request, timeoutMs, { status: 'unverified' });
+    return resolveWithTimeout(request, timeoutMs, { status: 'unverified' });
   }
 
   return {
@@ -136,7 +136,11 @@ function convertToPurchaseResult(result: VerificationResult): PurchaseResult {
 }
 
 /** Settles like `request`, or resolves with `timeoutValue` after `timeoutMs`. */
-function resolveWithin<T>(request: Promise<T>, timeoutMs: number, timeoutValue: T): Promise<T> {
+function resolveWithTimeout<T>(
+  request: Promise<T>,
+  timeoutMs: number,
+  timeoutValue: T,
+): Promise<T> {
   return new Promise((resolve, reject) => {
     const timer = setTimeout(() => resolve(timeoutValue), timeoutMs);
     request.then(resolve, reject).finally(() => clearTimeout(timer));

@@ -74,10 +74,17 @@ describe('getCurrentEntitlement', () => {
 });
 
 describe('restore', () => {
+  it('finds a purchase that the device already has', async () => {
+    const { billing } = setUpBilling();
+
+    expect(await billing.restore()).toEqual(LIFETIME_RESULT);
+  });
+
   it('skips the sync when the device already has the purchase', async () => {
     const { billing, nativeModule } = setUpBilling();
 
-    expect(await billing.restore()).toEqual(LIFETIME_RESULT);
+    await billing.restore();
+
     expect(nativeModule.syncTransactions).not.toHaveBeenCalled();
   });
 

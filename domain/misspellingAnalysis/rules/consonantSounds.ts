@@ -1,3 +1,4 @@
+import type { Span } from '../spans';
 import { describePosition, formatSpellingTip, getWord, type Rule } from './rule';
 import { HARD_CH_WORDS, WORDS_WITHOUT_SOFT_G } from './wordLists';
 
@@ -42,7 +43,7 @@ export const CONSONANT_SOUND_RULES: Rule[] = [
     patternId: 'kSound',
     letters: ['ck'],
     written: ['c', 'k', 'ke', 'cc', 'kk', 'kc'],
-    formatTip: (span) => `The k sound ${describePosition(span)} is spelled ck.`,
+    formatTip: formatKSoundTip,
   },
   {
     patternId: 'kSound',
@@ -58,14 +59,14 @@ export const CONSONANT_SOUND_RULES: Rule[] = [
     written: ['k', 'ck'],
     after: /^($|[aoulrts])/,
     exceptions: /muscl|indict|caesar|facade/,
-    formatTip: (span) => `The k sound ${describePosition(span)} is spelled c.`,
+    formatTip: formatKSoundTip,
   },
   {
     patternId: 'kSound',
     letters: ['ch'],
     written: ['c', 'k', 'ck'],
     isApplicable: (span) => HARD_CH_WORDS.test(getWord(span)),
-    formatTip: (span) => `The k sound ${describePosition(span)} is spelled ch.`,
+    formatTip: formatKSoundTip,
   },
   {
     patternId: 'kSound',
@@ -124,3 +125,7 @@ export const CONSONANT_SOUND_RULES: Rule[] = [
   },
   { patternId: 'sZ', letters: ['z', 'zz'], written: ['s', 'ss'], formatTip: formatSpellingTip },
 ];
+
+function formatKSoundTip(span: Span): string {
+  return `The k sound ${describePosition(span)} is spelled ${span.letters}.`;
+}

@@ -1,3 +1,4 @@
+import type { Span } from '../spans';
 import { OMITTED, STEM, VOWELS, type Rule } from './rule';
 import { PRONOUNCED_FINAL_E_WORDS } from './wordLists';
 
@@ -24,7 +25,7 @@ export const FINAL_E_RULES: Rule[] = [
     // After a sibilant, -es is a syllable.
     exceptions: /([cgsxz]|[cs]h)es$|^(hades|ares|diabetes|achilles|hercules)$/,
     isApplicable: ({ before }) => !PRONOUNCED_FINAL_E_WORDS.test(`${before}e`),
-    formatTip: ({ before }) => `Don't forget the silent e after the ${before.slice(-1)}.`,
+    formatTip: formatOmittedETip,
   },
   {
     patternId: 'silentE',
@@ -32,7 +33,7 @@ export const FINAL_E_RULES: Rule[] = [
     written: OMITTED,
     before: /^(som|hom|nin|saf|fir|lif|bas|sid|tim|hous|hors|polic|ther)$/,
     after: /^(ty|teen|thing|times?|body|where|how|work|m[ae]n|ball|walk|fore|place|hold|back)/,
-    formatTip: ({ before }) => `Don't forget the silent e after the ${before.slice(-1)}.`,
+    formatTip: formatOmittedETip,
   },
   {
     patternId: 'silentE',
@@ -52,3 +53,7 @@ export const FINAL_E_RULES: Rule[] = [
     formatTip: ({ before }) => `This word ends with ${before.slice(-1)}. It needs no e after it.`,
   },
 ];
+
+function formatOmittedETip({ before }: Span): string {
+  return `Don't forget the silent e after the ${before.slice(-1)}.`;
+}
