@@ -32,7 +32,7 @@ def pronounce_word(text: str, *, timeout_seconds: float) -> Utterance:
     Only a word that fails the check needs a second run.
     """
     deadline = time.monotonic() + timeout_seconds
-    token = _normalize_word(text)
+    token = _convert_to_token(text)
     pronunciations = _find_accepted_pronunciations(text, token)
 
     utterance = run_flite(token, {}, timeout_seconds=timeout_seconds)
@@ -45,7 +45,7 @@ def pronounce_word(text: str, *, timeout_seconds: float) -> Utterance:
     return utterance
 
 
-def _normalize_word(text: str) -> str:
+def _convert_to_token(text: str) -> str:
     token = transliterate_text(text).lower().strip("'-")
     if not TOKEN_PATTERN.fullmatch(token):
         raise UnpronounceableWordError("text is not one word of Latin letters")

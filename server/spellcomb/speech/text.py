@@ -3,6 +3,8 @@
 import re
 import unicodedata
 
+from spellcomb.words import remove_accents
+
 TOKEN_PATTERN = re.compile(r"[A-Za-z]+(?:['-][A-Za-z]+)*")
 """One word, including its internal apostrophes and hyphens."""
 
@@ -26,10 +28,7 @@ _ASCII_REPLACEMENTS = str.maketrans(
 
 def transliterate_text(text: str) -> str:
     """Remove accents, expand ligatures and straighten quotes. Other characters are unchanged."""
-    decomposed_text = unicodedata.normalize("NFKD", text).translate(_ASCII_REPLACEMENTS)
-    return "".join(
-        character for character in decomposed_text if not unicodedata.combining(character)
-    )
+    return remove_accents(unicodedata.normalize("NFKD", text).translate(_ASCII_REPLACEMENTS))
 
 
 def find_tokens(text: str) -> list[str]:
