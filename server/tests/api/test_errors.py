@@ -12,11 +12,12 @@ def test_unknown_path_has_the_error_shape(client):
     assert_error_response(client.get("/console"), 404)
 
 
-def test_unsupported_method_lists_the_allowed_methods(client):
-    response = client.get("/voice")
+def test_unsupported_method_has_the_error_shape(client):
+    assert_error_response(client.get("/voice"), 405)
 
-    assert_error_response(response, 405)
-    assert "POST" in response.allow
+
+def test_unsupported_method_lists_the_allowed_methods(client):
+    assert "POST" in client.get("/voice").allow
 
 
 @pytest.mark.usefixtures("failing_lookup")

@@ -19,10 +19,14 @@ def test_rejects_a_definition_over_the_limit(build_app):
     client = build_app(DEFINE_RATE_LIMIT="1/minute").test_client()
     request_definition(client)
 
-    response = request_definition(client)
+    assert_error_response(request_definition(client), 429)
 
-    assert_error_response(response, 429)
-    assert 0 < int(response.headers["Retry-After"]) <= 61
+
+def test_rejection_has_a_retry_after_header(build_app):
+    client = build_app(DEFINE_RATE_LIMIT="1/minute").test_client()
+    request_definition(client)
+
+    assert 0 < int(request_definition(client).headers["Retry-After"]) <= 61
 
 
 def test_rejects_a_clip_over_the_limit(build_app):

@@ -95,7 +95,7 @@ def test_rejects_an_invalid_body(client, body):
 
 
 @pytest.mark.parametrize(
-    "data", [b"{", b"\xff\xfe\xfd", b"[" * MAX_BODY_BYTES], ids=["cut", "binary", "deep"]
+    "data", [b"{", b"\xff\xfe\xfd", b"[" * MAX_BODY_BYTES], ids=["truncated", "binary", "nested"]
 )
 def test_rejects_malformed_json(client, data):
     assert_error_response(client.post("/voice", data=data, content_type="application/json"), 400)
@@ -105,7 +105,7 @@ def test_rejects_an_oversized_body(client):
     assert_error_response(request_clip(client, "a" * 2000), 413)
 
 
-def test_refuses_a_word_that_the_engine_cannot_pronounce(client):
+def test_rejects_a_word_that_the_engine_cannot_pronounce(client):
     assert_error_response(request_clip(client, "кошка"), 422)
 
 

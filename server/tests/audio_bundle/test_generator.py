@@ -68,10 +68,15 @@ def test_regenerates_an_empty_file(audio_directory, cat_path):
     assert update_bundle(CATALOG, audio_directory).generated_ids == ["word/cat"]
 
 
-def test_removes_an_orphaned_clip(audio_directory, cat_path):
+def test_removes_the_file_of_an_orphaned_clip(audio_directory, cat_path):
     update_bundle({"word/dog": CATALOG["word/dog"]}, audio_directory)
 
     assert not cat_path.exists()
+
+
+def test_removes_the_manifest_entry_of_an_orphaned_clip(audio_directory):
+    update_bundle({"word/dog": CATALOG["word/dog"]}, audio_directory)
+
     assert list(manifest.read_manifest(audio_directory)) == ["word/dog"]
 
 

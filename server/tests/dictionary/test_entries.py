@@ -84,7 +84,7 @@ def test_omits_a_headword_with_an_unsuitable_sense(entries, word):
         ("weeds", "plant"),
     ],
 )
-def test_ambiguous_word_has_its_innocent_sense(entries, word, expected_text):
+def test_ambiguous_word_has_its_age_appropriate_sense(entries, word, expected_text):
     assert expected_text in entries[word]
 
 
@@ -126,7 +126,7 @@ def test_inflection_labels_the_definition_of_its_lemma(entries, word, lemma, lab
         ("broker", "buys or sells"),
     ],
 )
-def test_form_has_the_sense_of_the_right_lemma(entries, word, expected_text):
+def test_form_has_the_sense_of_the_expected_lemma(entries, word, expected_text):
     assert expected_text in entries[word]
 
 

@@ -13,12 +13,18 @@ def get_spoken_phones(text: str) -> str:
     return " ".join(pronounce_word(text, timeout_seconds=TIMEOUT_SECONDS).phones)
 
 
-def test_returns_an_audible_mono_mp3():
+def test_returns_a_16_khz_mono_mp3():
     mp3 = synthesize_word("elephant", timeout_seconds=TIMEOUT_SECONDS)
 
     with soundfile.SoundFile(io.BytesIO(mp3)) as audio_file:
         assert (audio_file.format, audio_file.channels, audio_file.samplerate) == ("MP3", 1, 16_000)
-        assert audio_file.read().max() > 0.2
+
+
+def test_returns_audible_samples():
+    mp3 = synthesize_word("elephant", timeout_seconds=TIMEOUT_SECONDS)
+
+    samples, _ = soundfile.read(io.BytesIO(mp3))
+    assert samples.max() > 0.2
 
 
 def test_keeps_the_flite_reading_when_it_is_a_cmudict_variant():
@@ -64,13 +70,13 @@ def test_pronounces_capitals_accents_and_punctuation(text, expected_phones):
 
 
 @pytest.mark.parametrize("text", ["zzxq", "USA", "cat-zzxq", "zzxq's", "wwqa"])
-def test_refuses_a_word_that_would_be_spelled_aloud(text):
+def test_rejects_a_word_that_would_be_spelled_aloud(text):
     with pytest.raises(UnpronounceableWordError, match="spelled aloud"):
         synthesize_word(text, timeout_seconds=TIMEOUT_SECONDS)
 
 
 @pytest.mark.parametrize("text", ["", "-", "'", "two words", "cat5", "кот"])
-def test_refuses_text_that_is_not_one_latin_word(text):
+def test_rejects_text_that_is_not_one_latin_word(text):
     with pytest.raises(UnpronounceableWordError, match="not one word"):
         synthesize_word(text, timeout_seconds=TIMEOUT_SECONDS)
 
