@@ -1,5 +1,5 @@
 import homophoneGroups from '../../data/homophones.json';
-import { normalizeSpelling, removeAccents } from '../spelling';
+import { normalizeAnswer } from '../answerCheck';
 
 const GROUP_INDEX_BY_SPELLING = new Map(
   homophoneGroups.flatMap((group, index) => group.map(({ text }) => [text, index] as const)),
@@ -7,8 +7,8 @@ const GROUP_INDEX_BY_SPELLING = new Map(
 
 /** Returns a tip when `answer` is another word that sounds like `expected`. */
 export function findHomophoneTip(answer: string, expected: string): string | undefined {
-  const answerSpelling = removeAccents(normalizeSpelling(answer));
-  const expectedSpelling = removeAccents(normalizeSpelling(expected));
+  const answerSpelling = normalizeAnswer(answer);
+  const expectedSpelling = normalizeAnswer(expected);
   const groupIndex = GROUP_INDEX_BY_SPELLING.get(expectedSpelling);
   const isHomophone =
     groupIndex !== undefined &&

@@ -1,4 +1,4 @@
-import { normalizeSpelling, removeAccents } from '../spelling';
+import { normalizeAnswer } from '../answerCheck';
 import { markLetterNameWords, removeFillers } from './ambiguousTokens';
 import { hasTokenType, joinLetters, tokenizeTranscript, type Token } from './tokenizer';
 import type { ParsedTranscript, SpeechInterpretation } from './types';
@@ -18,7 +18,7 @@ export function interpretTranscript(
   expectedWord: string,
   prefixLetters: string,
 ): SpeechInterpretation {
-  const spelling = removeAccents(normalizeSpelling(expectedWord));
+  const spelling = normalizeAnswer(expectedWord);
   const tokens = tokenizeTranscript(text, expectedWord);
   if (prefixLetters) tokens.unshift({ type: 'letters', words: [], letters: prefixLetters });
 

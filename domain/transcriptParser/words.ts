@@ -1,4 +1,4 @@
-import { normalizeSpelling, removeAccents } from '../spelling';
+import { normalizeAnswer } from '../answerCheck';
 import { LETTERS_BY_NAME } from './vocabulary';
 
 // An asterisk is kept so that a word masked by the recogniser is unknown instead of skipped.
@@ -7,7 +7,7 @@ const QUOTED_TEXT = /(^|\s)'([^'\s][^']*)'(?![a-z])/g;
 
 /** Splits `text` into lowercase words without accents or surrounding quotes. */
 export function splitWords(text: string): string[] {
-  const plainText = removeAccents(normalizeSpelling(text)).replace(QUOTED_TEXT, '$1$2');
+  const plainText = normalizeAnswer(text).replace(QUOTED_TEXT, '$1$2');
   return plainText.match(WORD_PATTERN) ?? [];
 }
 
