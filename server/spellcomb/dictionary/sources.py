@@ -40,6 +40,7 @@ class DictionarySources:
             self.inflection_senses_path,
             *sorted(self.wordnet_directory.glob("*.*")),
             *sorted(package_directory.glob("*.*")),
+            package_directory.parent / "words.py",
         ]
         digest = hashlib.sha256()
         for path in paths:
