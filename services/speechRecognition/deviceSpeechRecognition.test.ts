@@ -1,7 +1,7 @@
 import { createDeviceSpeechRecognition } from '@/services/speechRecognition/deviceSpeechRecognition';
 import { CLOSE_TIMEOUT_MS, RESTART_DELAY_MS } from '@/services/speechRecognition/recognizer';
-import type { SpeechRecognitionEvent } from '@/services/speechRecognition/types';
 import * as native from '@/test/helpers/mockSpeechRecognitionModule';
+import { startSpeechRecognition } from '@/test/helpers/startSpeechRecognition';
 
 jest.mock('expo-speech-recognition', () => ({
   ExpoSpeechRecognitionModule: jest.requireActual('@/test/helpers/mockSpeechRecognitionModule')
@@ -11,15 +11,6 @@ jest.mock(
   'react-native',
   () => jest.requireActual('@/test/helpers/mockSpeechRecognitionModule').mockReactNative,
 );
-
-async function startService() {
-  const service = createDeviceSpeechRecognition();
-  const events: SpeechRecognitionEvent[] = [];
-  service.subscribe((event) => events.push(event));
-  service.start();
-  await jest.advanceTimersByTimeAsync(native.NATIVE_LATENCY_MS);
-  return { service, events };
-}
 
 beforeEach(() => {
   jest.useFakeTimers();
@@ -35,13 +26,13 @@ describe('start', () => {
   ])('recognises en-US on %s %d with continuous mode %s', async (OS, Version, continuous) => {
     Object.assign(native.mockReactNative.Platform, { OS, Version });
 
-    await startService();
+    await startSpeechRecognition();
 
     expect(native.mockModule.start.mock.calls).toMatchObject([[{ lang: 'en-US', continuous }]]);
   });
 
   it('discards the session in progress', async () => {
-    const { service, events } = await startService();
+    const { service, events } = await startSpeechRecognition();
     native.emitFinal('c a k');
 
     service.start();
@@ -52,7 +43,7 @@ describe('start', () => {
   });
 
   it('restarts once after a duplicate end event', async () => {
-    await startService();
+    await startSpeechRecognition();
 
     native.emitEnd();
     native.emitEnd();
@@ -64,7 +55,7 @@ describe('start', () => {
 
 describe('stop', () => {
   it('resolves after the microphone has closed', async () => {
-    const { service } = await startService();
+    const { service } = await startSpeechRecognition();
 
     const isOpenOnResolve = service.stop().then(native.isMicrophoneOpen);
     await jest.advanceTimersByTimeAsync(native.NATIVE_LATENCY_MS);
@@ -73,7 +64,7 @@ describe('stop', () => {
   });
 
   it('restores the audio session and resolves when the end event is lost', async () => {
-    const { service } = await startService();
+    const { service } = await startSpeechRecognition();
     native.mockModule.abort.mockReset();
 
     await Promise.all([service.stop(), jest.advanceTimersByTimeAsync(CLOSE_TIMEOUT_MS)]);
@@ -92,7 +83,7 @@ describe('stop', () => {
   });
 
   it('cancels a pending restart', async () => {
-    const { service } = await startService();
+    const { service } = await startSpeechRecognition();
     native.emitEnd();
 
     await Promise.all([service.stop(), jest.runAllTimersAsync()]);
@@ -101,7 +92,7 @@ describe('stop', () => {
   });
 
   it('suppresses later events', async () => {
-    const { service, events } = await startService();
+    const { service, events } = await startSpeechRecognition();
 
     void service.stop();
     native.emitFinal('c a t');
@@ -118,7 +109,7 @@ describe('errors', () => {
     ['interrupted', 'interrupted'],
     ['service-not-allowed', 'unavailable'],
   ] as const)('reports %s mid-word as %s, without a final event', async (error, code) => {
-    const { events } = await startService();
+    const { events } = await startSpeechRecognition();
 
     native.emitPartial('b e c');
     native.emitError(error);
@@ -131,7 +122,7 @@ describe('errors', () => {
     [3, []],
     [4, [{ type: 'error', code: 'unavailable' }]],
   ])('after %d busy errors emits %j', async (errorCount, expectedEvents) => {
-    const { events } = await startService();
+    const { events } = await startSpeechRecognition();
 
     for (let index = 0; index < errorCount; index += 1) {
       native.emitError('busy');
@@ -142,7 +133,7 @@ describe('errors', () => {
   });
 
   it.each(['background', 'inactive'])('closes before reporting the %s state', async (appState) => {
-    const { service } = await startService();
+    const { service } = await startSpeechRecognition();
     const listener = jest.fn(native.isMicrophoneOpen);
     service.subscribe(listener);
 
@@ -156,7 +147,7 @@ describe('errors', () => {
   it('does not open the microphone in the background', async () => {
     native.setAppState('background');
 
-    await startService();
+    await startSpeechRecognition();
 
     expect(native.mockModule.start).not.toHaveBeenCalled();
   });

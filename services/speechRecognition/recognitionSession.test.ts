@@ -1,6 +1,5 @@
-import { createDeviceSpeechRecognition } from '@/services/speechRecognition/deviceSpeechRecognition';
-import type { SpeechRecognitionEvent } from '@/services/speechRecognition/types';
 import * as native from '@/test/helpers/mockSpeechRecognitionModule';
+import { startSpeechRecognition } from '@/test/helpers/startSpeechRecognition';
 
 jest.mock('expo-speech-recognition', () => ({
   ExpoSpeechRecognitionModule: jest.requireActual('@/test/helpers/mockSpeechRecognitionModule')
@@ -10,15 +9,6 @@ jest.mock(
   'react-native',
   () => jest.requireActual('@/test/helpers/mockSpeechRecognitionModule').mockReactNative,
 );
-
-async function startService() {
-  const service = createDeviceSpeechRecognition();
-  const events: SpeechRecognitionEvent[] = [];
-  service.subscribe((event) => events.push(event));
-  service.start();
-  await jest.advanceTimersByTimeAsync(native.NATIVE_LATENCY_MS);
-  return { service, events };
-}
 
 beforeEach(() => {
   jest.useFakeTimers();
@@ -30,7 +20,7 @@ const advancePastTimeout = () => jest.advanceTimersByTimeAsync(6100);
 
 describe('transcript', () => {
   it('replaces cumulative partial results', async () => {
-    const { events } = await startService();
+    const { events } = await startSpeechRecognition();
 
     ['a', 'a b', 'a b c'].forEach(native.emitPartial);
     await advancePastTimeout();
@@ -44,7 +34,7 @@ describe('transcript', () => {
   });
 
   it('joins speech across a restart and a four-second pause', async () => {
-    const { events } = await startService();
+    const { events } = await startSpeechRecognition();
 
     native.emitFinal('b e c');
     native.emitEnd();
@@ -63,7 +53,7 @@ describe('transcript', () => {
     ['e', 'e', 'e e'],
     ['c a t', 'cat', 'c a t cat'],
   ])('joins the final "%s" and the partial "%s" as "%s"', async (final, partial, transcript) => {
-    const { events } = await startService();
+    const { events } = await startSpeechRecognition();
 
     native.emitFinal(final);
     native.emitPartial(partial);
@@ -80,7 +70,7 @@ describe('transcript', () => {
   ])(
     'joins the partials "%s" and "%s" across a pause as "%s"',
     async (first, second, transcript) => {
-      const { events } = await startService();
+      const { events } = await startSpeechRecognition();
 
       native.emitPartial(first);
       await jest.advanceTimersByTimeAsync(4000);
@@ -91,7 +81,7 @@ describe('transcript', () => {
   );
 
   it('keeps letters that recur after a restart', async () => {
-    const { events } = await startService();
+    const { events } = await startSpeechRecognition();
 
     native.emitFinal('m u r');
     native.emitEnd();
@@ -102,7 +92,7 @@ describe('transcript', () => {
   });
 
   it('ignores a duplicate final result', async () => {
-    const { events } = await startService();
+    const { events } = await startSpeechRecognition();
 
     native.emitFinal('c a');
     native.emitPartial('t');
@@ -113,7 +103,7 @@ describe('transcript', () => {
   });
 
   it.each([[[]], [['']]])('keeps the partial result after the empty final %j', async (results) => {
-    const { events } = await startService();
+    const { events } = await startSpeechRecognition();
 
     native.emitPartial('c a t');
     native.emitFinal(...results);
@@ -123,7 +113,7 @@ describe('transcript', () => {
   });
 
   it('keeps the partial result when a task ends without a final one', async () => {
-    const { events } = await startService();
+    const { events } = await startSpeechRecognition();
 
     native.emitPartial('c a');
     native.emitError('no-speech');
@@ -135,7 +125,7 @@ describe('transcript', () => {
   });
 
   it('includes a final result that arrives only on stop', async () => {
-    const { events } = await startService();
+    const { events } = await startSpeechRecognition();
 
     native.emitPartial('c a t');
     await jest.advanceTimersByTimeAsync(6000);
@@ -152,7 +142,7 @@ describe('transcript', () => {
 
 describe('silence timeout', () => {
   it('emits silence after six seconds, regardless of restarts', async () => {
-    const { events } = await startService();
+    const { events } = await startSpeechRecognition();
 
     await jest.advanceTimersByTimeAsync(3000);
     native.emitError('speech-timeout');
@@ -162,7 +152,7 @@ describe('silence timeout', () => {
   });
 
   it('is reset by new speech', async () => {
-    await startService();
+    await startSpeechRecognition();
 
     await jest.advanceTimersByTimeAsync(5000);
     native.emitPartial('c');
@@ -172,7 +162,7 @@ describe('silence timeout', () => {
   });
 
   it('is not reset by a result that adds nothing', async () => {
-    const { events } = await startService();
+    const { events } = await startSpeechRecognition();
 
     native.emitPartial('c a t');
     await jest.advanceTimersByTimeAsync(3000);
@@ -183,7 +173,7 @@ describe('silence timeout', () => {
   });
 
   it('keeps listening to speech that began just before the timeout', async () => {
-    const { events } = await startService();
+    const { events } = await startSpeechRecognition();
 
     await jest.advanceTimersByTimeAsync(6000 - native.NATIVE_LATENCY_MS);
     native.emitFinal('c');
